@@ -1,0 +1,36 @@
+// Starts the real ham-logbook command and opens its page in Chromium.
+
+import { execFileSync, spawn } from 'node:child_process'
+import { once } from 'node:events'
+
+import { chromium } from 'playwright-core'
+
+const QUIET_CHROMIUM = ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-component-update']
+
+export async function startCommand (args, command = 'preview/bin.mjs') {
+  const child = spawn(process.execPath, [command, ...args], { stdio: ['ignore', 'pipe', 'inherit'] })
+  const exited = once(child, 'exit')
+  const [output] = await Promise.race([once(child.stdout, 'data'), exited])
+  const [address] = String(output).match(/http\S+/)
+  return { address, stop: () => child.kill() && exited }
+}
+
+/** Resolves to `{ page, address, pageErrors, press (name), type (label, text), close () }`. Other options go to Playwright's page. */
+export async function openPreview ({ args = ['--practice'], command, ...pageOptions } = {}) {
+  const { address, stop } = await startCommand(args, command)
+  const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim()
+  const browser = await chromium.launch({ executablePath, args: QUIET_CHROMIUM })
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...pageOptions })
+  const pageErrors = []
+  page.on('pageerror', error => pageErrors.push(error.stack))
+  await page.goto(address)
+
+  return {
+    page,
+    address,
+    pageErrors,
+    press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
+    type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
+    close: () => browser.close().then(stop)
+  }
+}

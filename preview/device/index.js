@@ -1,0 +1,24 @@
+// What the station needs from a device, on Node, with everything kept in one data folder.
+
+import { mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { send } from '../../src/device/transport'
+
+import { openKeyFile } from './keyFile'
+import { openDriver } from './sqlite'
+
+export function openNodeDevice (folder) {
+  mkdirSync(folder, { recursive: true, mode: 0o700 })
+  const settings = openKeyFile(join(folder, 'settings.json'))
+  return {
+    driver: openDriver(join(folder, 'logbook.sqlite')),
+    send,
+    secrets: openKeyFile(join(folder, 'secrets.json')),
+    storage: { getItem: settings.get, setItem: settings.set, removeItem: settings.remove },
+    build: {
+      clubLogApplicationKey: process.env.CLUBLOG_APPLICATION_KEY,
+      dxqsoVendorToken: process.env.DXQSO_VENDOR_TOKEN
+    }
+  }
+}

@@ -1,0 +1,3 @@
+// Where settings are kept.
+
+export { default as storage } from '@react-native-async-storage/async-storage'

@@ -1,0 +1,3 @@
+// Every logging service, in the order of their cards.
+
+export const SERVICES = []

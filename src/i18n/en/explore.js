@@ -1,0 +1,3 @@
+// The map, propagation, spots, statistics and QSL cards.
+
+export const explore = {}

@@ -1,0 +1,3 @@
+// The export services.
+
+export const exporting = {}

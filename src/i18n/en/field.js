@@ -1,0 +1,3 @@
+// Rover Mode, the N1MM bridge and rig control.
+
+export const field = {}

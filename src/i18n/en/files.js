@@ -1,0 +1,3 @@
+// Import, export and backup.
+
+export const files = {}

@@ -1,0 +1,3 @@
+// Callsign lookup.
+
+export const lookup = {}

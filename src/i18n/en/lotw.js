@@ -1,0 +1,3 @@
+// Logbook of the World.
+
+export const lotw = {}

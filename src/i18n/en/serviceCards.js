@@ -1,0 +1,3 @@
+// The Logging Services screens.
+
+export const serviceCards = {}

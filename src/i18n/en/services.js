@@ -1,0 +1,3 @@
+// Each live service's own words, under its kind.
+
+export const services = {}

@@ -1,0 +1,3 @@
+// Settings and the first run.
+
+export const settings = {}

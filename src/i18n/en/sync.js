@@ -1,0 +1,3 @@
+// What the sync engine reports.
+
+export const sync = {}

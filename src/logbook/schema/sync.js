@@ -1,0 +1,3 @@
+// Format 1: accounts, and what each has been sent.
+
+export const SYNC_SCHEMA = []

@@ -1,0 +1,3 @@
+// Jest's stand-in for a font file.
+
+export default 'font'

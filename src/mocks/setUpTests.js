@@ -1,0 +1,5 @@
+// Runs before every test file.
+
+import { cleanUp } from './cleanUp'
+
+afterEach(cleanUp)

@@ -1,0 +1,7 @@
+// A simulator of every service and feed, as practice mode runs them. One with a `setUp (station)` adds its own account.
+
+export const SIMULATED_BUILD = { clubLogApplicationKey: 'simulated-application-key', dxqsoVendorToken: 'simulated-vendor-token' }
+
+export function createSimulators () {
+  return []
+}

@@ -1,0 +1,24 @@
+// The one place where the app's parts are put together. It runs the same on a phone, in a test and in the command.
+
+import { createHttp } from './extensions/http'
+import { openDatabase } from './logbook/database'
+import { createLogbook } from './logbook/logbook'
+import { systemClock } from './tools/clock'
+
+/**
+ * `driver`, `send` and `secrets` come from the device. `settings` is `{ get (), merge (changes) }`.
+ * `build` holds the publisher's keys.
+ */
+export async function openStation ({ driver, send, secrets, settings, build = {}, clock = systemClock }) {
+  const db = await openDatabase(driver)
+  const http = createHttp({ send, clock })
+  const logbook = createLogbook({ db, clock })
+  const parts = { db, http, secrets, settings, build, clock, logbook }
+
+  return {
+    changes: db.changes,
+    clock: parts.clock,
+    logbook,
+    close: db.close
+  }
+}

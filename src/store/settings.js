@@ -1,0 +1,23 @@
+// The operator's settings, persisted to AsyncStorage. No secret is ever kept here.
+
+import { createSlice } from '@reduxjs/toolkit'
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {
+    welcomed: false,
+    myCall: '',
+    myGrid: '',
+    theme: 'system',
+    fontScale: 1,
+    tipsOn: true,
+    n1mmOn: false,
+    n1mmPort: 12060,
+    rigName: ''
+  },
+  reducers: {
+    settingsChanged: (settings, { payload }) => ({ ...settings, ...payload })
+  }
+})
+
+export const { settingsChanged } = settingsSlice.actions

@@ -1,0 +1,72 @@
+// A labelled text input, with its error, warning or hint beside it.
+
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { HelperText, TextInput, useTheme } from 'react-native-paper'
+
+import { useStyles } from '../styles/useStyles'
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false }
+const CAPITALS = { ...VERBATIM, autoCapitalize: 'characters' }
+
+const KINDS = {
+  text: {},
+  verbatim: { input: VERBATIM },
+  secret: { input: VERBATIM },
+  email: { input: { ...VERBATIM, inputMode: 'email' } },
+  address: { input: { ...VERBATIM, inputMode: 'url' } },
+  callsign: { input: CAPITALS, mono: true, tidy: text => text.toUpperCase() },
+  code: { input: CAPITALS, mono: true, tidy: text => text.toUpperCase() },
+  grid: { input: CAPITALS, mono: true },
+  decimal: { input: { inputMode: 'decimal' }, mono: true },
+  integer: { input: { inputMode: 'numeric' }, mono: true },
+  // Dates, times and reports need "-", ":" and "+", which the numeric keypads lack.
+  figures: { input: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' }, mono: true }
+}
+
+export function Field ({ kind = 'text', label, value, onChange, error, warning, hint, style, ...props }) {
+  const { t } = useTranslation()
+  const styles = useStyles(stylesFor)
+  const { dark } = useTheme()
+  const [revealed, setRevealed] = useState(false)
+  const { input, mono, tidy } = KINDS[kind]
+  const note = error ?? warning ?? hint
+
+  const secretInput = kind === 'secret' && {
+    secureTextEntry: !revealed,
+    right: (
+      <TextInput.Icon
+        icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+        aria-label={t(revealed ? 'common.hide' : 'common.show', { label })}
+        onPress={() => setRevealed(!revealed)}
+      />
+    )
+  }
+
+  return (
+    <View style={style}>
+      <TextInput
+        mode='outlined'
+        label={label}
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={text => onChange(tidy ? tidy(text) : text)}
+        error={Boolean(error)}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        contentStyle={mono && styles.mono}
+        {...input}
+        {...secretInput}
+        {...props}
+      />
+      {Boolean(note) && (
+        <HelperText type={error ? 'error' : 'info'} role={error ? 'alert' : undefined} style={!error && warning && styles.warning}>{note}</HelperText>
+      )}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors, typefaces }) => ({
+  mono: { fontFamily: typefaces.mono },
+  warning: { color: colors.caution }
+})
