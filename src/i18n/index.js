@@ -15,8 +15,9 @@ import { serviceCards } from './en/serviceCards'
 import { services } from './en/services'
 import { settings } from './en/settings'
 import { sync } from './en/sync'
+import { tips } from './en/tips'
 
-const en = { common, entry, explore, exporting, field, files, log, lookup, lotw, serviceCards, services, settings, sync }
+const en = { common, entry, explore, exporting, field, files, log, lookup, lotw, serviceCards, services, settings, sync, tips }
 
 export const i18n = i18next.createInstance({
   lng: 'en',

@@ -51,7 +51,7 @@ export async function openTestApp ({ simulators = [], settings, clock = createTe
   app.restart = () => app.close().then(open)
 
   await open()
-  app.settings.merge({ welcomed: true, ...SAMPLE_STATION, ...settings })
+  app.settings.merge({ welcomed: true, tipsOn: false, ...SAMPLE_STATION, ...settings })
   afterThisTest(() => network.close().then(app.close))
   return app
 }

@@ -1,7 +1,9 @@
 // Every screen of the stack, by the name that `navigate` takes.
 
 import { HomeTabs } from './HomeTabs'
+import { SettingsScreen } from './SettingsScreen/SettingsScreen'
 
 export const ROUTES = {
-  Home: HomeTabs
+  Home: HomeTabs,
+  Settings: SettingsScreen
 }

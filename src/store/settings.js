@@ -11,6 +11,7 @@ export const settingsSlice = createSlice({
     theme: 'system',
     fontScale: 1,
     tipsOn: true,
+    tipProgress: {},
     n1mmOn: false,
     n1mmPort: 12060,
     rigName: ''

@@ -16,3 +16,9 @@ export function adifDate (utc) {
 export function adifTime (utc) {
   return utc.slice(11, 13) + utc.slice(14, 16) + utc.slice(17, 19)
 }
+
+/** Whether the text is a day of the calendar, as YYYY-MM-DD. */
+export function isDay (text) {
+  const millis = Date.parse(`${text}T00:00:00Z`)
+  return !Number.isNaN(millis) && utcText(millis).slice(0, 10) === text
+}

@@ -16,6 +16,8 @@ export const common = {
   contacts_other: '{{count, number}} contacts',
   badCallsign: 'A callsign has only letters, digits and "/".',
   badGrid: 'A grid has 4, 6 or 8 characters, such as FN31 or FN31pr.',
+  badDay: 'Enter a date as year, month and day, such as 2026-06-10.',
+  dayPattern: 'YYYY-MM-DD',
   required: 'This is needed.',
   cancelled: 'Cancelled.',
   unreachable: 'The server could not be reached. Check your connection and try again.',
