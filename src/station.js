@@ -2,6 +2,7 @@
 
 import { createHttp } from './extensions/http'
 import { openDatabase } from './logbook/database'
+import { createEntry } from './logbook/entry'
 import { createLogbook } from './logbook/logbook'
 import { systemClock } from './tools/clock'
 
@@ -19,6 +20,7 @@ export async function openStation ({ driver, send, secrets, settings, build = {}
     changes: db.changes,
     clock: parts.clock,
     logbook,
+    entry: createEntry(parts),
     close: db.close
   }
 }

@@ -2,12 +2,14 @@
 
 import { Problem } from '../tools/problem'
 
+import { ENTRY_SCHEMA } from './schema/entry'
 import { QSO_SCHEMA } from './schema/qsos'
 import { SYNC_SCHEMA } from './schema/sync'
 
 const MIGRATIONS = [
   [
     ...QSO_SCHEMA,
+    ...ENTRY_SCHEMA,
     ...SYNC_SCHEMA
   ]
 ]
