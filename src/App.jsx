@@ -12,6 +12,7 @@ import { PRODUCT } from './data/product'
 import { i18n } from './i18n'
 import { CrashScreen } from './screens/components/CrashScreen'
 import { ROUTES } from './screens/routes'
+import { useBridgeWhileOn } from './store/bridge'
 import { useSetting } from './store/hooks'
 import { useOpenedApp } from './store/useOpenedApp'
 import { PromptProvider } from './ui/Prompts'
@@ -35,6 +36,7 @@ export function App ({ open }) {
 function ThemedApp () {
   const [scheme] = useSetting('theme')
   const [fontScale] = useSetting('fontScale')
+  useBridgeWhileOn()
   return (
     <ThemeProvider scheme={scheme} fontScale={fontScale}>
       <ErrorBoundary FallbackComponent={CrashScreen}>

@@ -1,26 +1,35 @@
 // The one place where the app's parts are put together. It runs the same on a phone, in a test and in the command.
 
 import { createHttp } from './extensions/http'
+import { createBridge } from './extensions/n1mm/bridge'
+import { createRig } from './extensions/rig/rig'
 import { openDatabase } from './logbook/database'
 import { createEntry } from './logbook/entry'
 import { createLogbook } from './logbook/logbook'
 import { systemClock } from './tools/clock'
 
 /**
- * `driver`, `send` and `secrets` come from the device. `settings` is `{ get (), merge (changes) }`.
+ * `driver`, `send`, `secrets`, `udp` and `bluetooth` come from the device. `settings` is `{ get (), merge (changes) }`.
  * `build` holds the publisher's keys.
  */
-export async function openStation ({ driver, send, secrets, settings, build = {}, clock = systemClock }) {
+export async function openStation ({ driver, send, secrets, udp, bluetooth, settings, build = {}, clock = systemClock }) {
   const db = await openDatabase(driver)
   const http = createHttp({ send, clock })
   const logbook = createLogbook({ db, clock })
   const parts = { db, http, secrets, settings, build, clock, logbook }
+  const bridge = createBridge({ ...parts, udp })
+  const rig = createRig({ ...parts, bluetooth })
 
   return {
     changes: db.changes,
     clock: parts.clock,
     logbook,
     entry: createEntry(parts),
-    close: db.close
+    bridge,
+    rig,
+    async close () {
+      await Promise.all([bridge.close(), rig.disconnect()])
+      await db.close()
+    }
   }
 }

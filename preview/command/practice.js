@@ -4,6 +4,8 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
+import { simulatedBluetooth } from '../../src/mocks/field/bluetooth'
+import { ic705 } from '../../src/mocks/field/radios'
 import { startNetwork } from '../../src/mocks/network'
 import { SAMPLE_STATION, sampleContacts } from '../../src/mocks/sampleLog'
 import { createSimulators, SIMULATED_BUILD } from '../../src/mocks/simulators'
@@ -19,7 +21,7 @@ export async function startPractice () {
 
   const simulators = createSimulators()
   const { send } = await startNetwork(simulators)
-  const openDevice = () => ({ ...openNodeDevice(folder), send, build: SIMULATED_BUILD })
+  const openDevice = () => ({ ...openNodeDevice(folder), send, bluetooth: simulatedBluetooth([ic705()]), build: SIMULATED_BUILD })
 
   const { station, settings, close } = await openApp(openDevice())
   settings.merge({ welcomed: true, ...SAMPLE_STATION })

@@ -1,10 +1,12 @@
 // `ham-logbook`: serves the app on the operator's data folder, or on a practice one.
 
 import { openNodeDevice } from '../device'
+import { createUdp } from '../device/udp'
 import { startHost } from '../host/server'
 
 export async function serve ({ data, port, practice, pageFolder }) {
-  const openDevice = practice ? await (await import('./practice')).startPractice() : () => openNodeDevice(data)
+  const openOwnDevice = () => ({ ...openNodeDevice(data), udp: createUdp({ onLocalNetwork: true }) })
+  const openDevice = practice ? await (await import('./practice')).startPractice() : openOwnDevice
   const address = await startHost({ port: Number(port), pageFolder, openDevice, isPractice: Boolean(practice) })
   console.log(`Ham Logbook${practice ? ' (practice)' : ''} is at ${address}`)
 }

@@ -5,8 +5,10 @@ import { join } from 'node:path'
 
 import { send } from '../../src/device/transport'
 
+import { createBluetooth } from './bluetooth'
 import { openKeyFile } from './keyFile'
 import { openDriver } from './sqlite'
+import { createUdp } from './udp'
 
 export function openNodeDevice (folder) {
   mkdirSync(folder, { recursive: true, mode: 0o700 })
@@ -14,6 +16,8 @@ export function openNodeDevice (folder) {
   return {
     driver: openDriver(join(folder, 'logbook.sqlite')),
     send,
+    udp: createUdp(),
+    bluetooth: createBluetooth(),
     secrets: openKeyFile(join(folder, 'secrets.json')),
     storage: { getItem: settings.get, setItem: settings.set, removeItem: settings.remove },
     build: {

@@ -1,5 +1,6 @@
 // Answers one page's calls. Each page has a device of its own, so closing it rolls back whatever it left unfinished.
 
+import { relayBluetooth, relayUdp } from './listeners'
 import { createRelay } from './relay'
 
 export function serveCalls (socket, { openDevice, isPractice }) {
@@ -12,6 +13,8 @@ export function serveCalls (socket, { openDevice, isPractice }) {
     secrets: device.secrets,
     storage: device.storage,
     build: { read: () => device.build, isPractice: () => isPractice },
+    udp: relayUdp(device, post),
+    bluetooth: relayBluetooth(device, post),
     relay: createRelay(device)
   }
 

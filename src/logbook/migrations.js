@@ -2,6 +2,7 @@
 
 import { Problem } from '../tools/problem'
 
+import { BRIDGE_SCHEMA } from './schema/bridge'
 import { ENTRY_SCHEMA } from './schema/entry'
 import { QSO_SCHEMA } from './schema/qsos'
 import { SYNC_SCHEMA } from './schema/sync'
@@ -10,6 +11,7 @@ const MIGRATIONS = [
   [
     ...QSO_SCHEMA,
     ...ENTRY_SCHEMA,
+    ...BRIDGE_SCHEMA,
     ...SYNC_SCHEMA
   ]
 ]

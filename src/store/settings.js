@@ -14,7 +14,10 @@ export const settingsSlice = createSlice({
     tipProgress: {},
     n1mmOn: false,
     n1mmPort: 12060,
-    rigName: ''
+    rigName: '',
+    rigProtocol: 'civ',
+    rigAddress: '94',
+    rigIdentity: ''
   },
   reducers: {
     settingsChanged: (settings, { payload }) => ({ ...settings, ...payload })
