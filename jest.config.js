@@ -33,7 +33,12 @@ const project = (displayName, pattern, settings) => ({
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULES.join('|')})`],
-  moduleNameMapper: { ...NATIVE_STAND_INS, '\\.ttf$': '<rootDir>/src/mocks/font.js' },
+  moduleNameMapper: {
+    ...NATIVE_STAND_INS,
+    '\\.ttf$': '<rootDir>/src/mocks/font.js',
+    // It offers `require` no entry point.
+    '^@ham2k/lib-dxcc-data$': '<rootDir>/node_modules/@ham2k/lib-dxcc-data/dist/index.js'
+  },
   setupFilesAfterEnv: ['<rootDir>/src/mocks/setUpTests.js'],
   ...settings
 })

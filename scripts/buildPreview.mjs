@@ -3,6 +3,8 @@
 import { readdirSync, statSync, writeFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
+import { collectNotices } from './collectNotices.mjs'
+
 const path = name => fileURLToPath(new URL(`../${name}`, import.meta.url))
 const changedAt = file => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0
 
@@ -14,6 +16,7 @@ export async function buildIfStale () {
 
 async function buildPreview () {
   const { bundleForNode, bundlePage } = await import('./bundling.mjs')
+  collectNotices(path(''))
   await Promise.all([bundlePage(path('dist/page')), bundleForNode(path('preview/command/main.js'), path('dist/command'))])
   writeFileSync(path('dist/built'), '')
 }

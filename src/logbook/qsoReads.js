@@ -1,6 +1,10 @@
 // Reading contacts from the master log.
 
-import { whereOf } from './selections'
+import { BANDS } from '../data/bands'
+import { distinct } from '../tools/lists'
+import { modeLabel } from '../tools/modes'
+
+import { isWholeLog, whereOf } from './selections'
 import { LIST } from './statements'
 
 export function qsoOfRow (row) {
@@ -24,15 +28,33 @@ export async function qsoPage (sql, selection, { after, limit = 50, oldestFirst 
   const { where, params } = whereOf(selection)
   const [beyond, direction] = oldestFirst ? ['>', 'ASC'] : ['<', 'DESC']
   const rows = await sql(
-    `SELECT * FROM qsos WHERE ${where} ${after ? `AND (qsoDateTimeUtc, seq) ${beyond} (?, ?)` : ''}
+    `SELECT * FROM qsos WHERE ${after ? `(qsoDateTimeUtc, seq) ${beyond} (?, ?) AND` : ''} ${where}
      ORDER BY qsoDateTimeUtc ${direction}, seq ${direction} LIMIT ?`,
-    [...params, ...(after ? [after.qsoDateTimeUtc, after.seq] : []), limit]
+    [...(after ? [after.qsoDateTimeUtc, after.seq] : []), ...params, limit]
   )
   return rows.map(qsoOfRow)
 }
 
+/** Up to `reach` contacts on each side of `anchor`, which is a place in the log as `after` is. With no anchor, the newest. */
+export async function qsosAround (sql, selection, { anchor, reach }) {
+  const newer = anchor ? await qsoPage(sql, selection, { after: anchor, limit: reach, oldestFirst: true }) : []
+  const older = await qsoPage(sql, selection, { after: anchor && { ...anchor, seq: anchor.seq + 1 }, limit: reach })
+  return { qsos: [...newer.reverse(), ...older], hasNewer: newer.length === reach, hasOlder: older.length === reach }
+}
+
 export async function countQsos (sql, selection) {
   const { where, params } = whereOf(selection)
-  const [{ count }] = await sql(`SELECT count(*) AS count FROM qsos WHERE ${where}`, params)
+  const [{ count }] = isWholeLog(selection)
+    ? await sql('SELECT coalesce(sum(count), 0) AS count FROM qso_tallies')
+    : await sql(`SELECT count(*) AS count FROM qsos WHERE ${where}`, params)
   return count
+}
+
+/** The bands that the log holds, lowest first, and its modes as operators name them, most used first. */
+export async function bandsAndModes (sql) {
+  const rows = await sql('SELECT band, mode, submode FROM qso_tallies WHERE count > 0 ORDER BY sum(count) OVER (PARTITION BY mode, submode) DESC')
+  const used = values => distinct(values).filter(Boolean)
+  const bands = used(rows.map(({ band }) => band))
+  const adifBands = BANDS.map(({ band }) => band).filter(band => bands.includes(band))
+  return { bands: distinct([...adifBands, ...bands]), modes: used(rows.map(modeLabel)) }
 }

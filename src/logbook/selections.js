@@ -1,18 +1,24 @@
 // Turns a choice of contacts into SQL, for the list, exports and bulk changes alike.
 
-import { LIST } from './statements'
+import { cleanCallsign } from '../tools/callsigns'
 
-const SEARCHED = ['call', 'gridsquare', 'potaRef', 'sotaRef', 'wwffRef', 'myPotaRef', 'mySotaRef', 'myWwffRef']
+import { SEARCH_TEXT } from './schema/qsos'
+import { LIST } from './statements'
 
 const CONDITIONS = {
   ids: ids => [`id IN ${LIST}`, JSON.stringify(ids)],
-  search: text => [`(${SEARCHED.map(column => `instr(upper(${column}), ?)`).join(' OR ')})`, ...SEARCHED.map(() => text.trim().toUpperCase())],
+  except: ids => [`id NOT IN ${LIST}`, JSON.stringify(ids)],
+  search (text) {
+    const words = cleanCallsign(text).split(/\s+/)
+    return [words.map(() => `instr(${SEARCH_TEXT}, ?)`).join(' AND '), ...words]
+  },
   band: band => ['band = ?', band],
   mode: mode => ['? IN (mode, submode)', mode],
   from: day => ['qsoDateTimeUtc >= ?', day],
   to: day => ['qsoDateTimeUtc <= ?', `${day}T23:59:59Z`],
   held: () => ['heldReason IS NOT NULL'],
-  withoutMyCall: () => ['myCall IS NULL']
+  withoutMyCall: () => ['myCall IS NULL'],
+  revisions: ([after, upTo]) => ['revision > ? AND revision <= ?', after, upTo]
 }
 
 /** A selection is any of the conditions above, with days as YYYY-MM-DD. It means live contacts unless `inTrash`. */
@@ -22,4 +28,8 @@ export function whereOf ({ inTrash, ...selection } = {}) {
     where: [inTrash ? 'deletedAt IS NOT NULL AND purgedAt IS NULL' : 'deletedAt IS NULL', ...conditions.map(([text]) => text)].join(' AND '),
     params: conditions.flatMap(([, ...params]) => params)
   }
+}
+
+export function isWholeLog (selection = {}) {
+  return !Object.values(selection).some(Boolean)
 }

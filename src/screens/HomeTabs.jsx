@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
+import { useSetting } from '../store/hooks'
 import { useStyles } from '../styles/useStyles'
 
 import { LogScreen } from './LogScreen/LogScreen'
@@ -12,6 +13,7 @@ import { MapScreen } from './MapScreen/MapScreen'
 import { PropagationScreen } from './PropagationScreen/PropagationScreen'
 import { SpotsScreen } from './SpotsScreen/SpotsScreen'
 import { StatisticsScreen } from './StatisticsScreen/StatisticsScreen'
+import { WelcomeScreen } from './WelcomeScreen/WelcomeScreen'
 
 const Tabs = createBottomTabNavigator()
 
@@ -24,6 +26,8 @@ const TABS = {
 }
 
 export function HomeTabs () {
+  const [welcomed, setWelcomed] = useSetting('welcomed')
+  if (!welcomed) return <WelcomeScreen onDone={() => setWelcomed(true)} />
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       {Object.entries(TABS).map(([name, { component }]) => <Tabs.Screen key={name} name={name} component={component} />)}
@@ -39,11 +43,12 @@ function TabBar ({ state, navigation, insets }) {
   const showsLabels = fontScale <= 1.1
   return (
     <View role='tablist' style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ name }, index) => {
+      {state.routes.map(({ name, key }, index) => {
         const selected = index === state.index
         const label = t(`common.screens.${name}`)
+        const onPress = () => selected ? navigation.emit({ type: 'tabPress', target: key }) : navigation.navigate(name)
         return (
-          <TouchableRipple key={name} role='tab' aria-label={label} aria-selected={selected} style={styles.tab} onPress={() => navigation.navigate(name)}>
+          <TouchableRipple key={name} role='tab' aria-label={label} aria-selected={selected} style={styles.tab} onPress={onPress}>
             <>
               <View style={[styles.pill, selected && styles.selectedPill]}>
                 <Icon source={TABS[name].icon} size={iconSize} color={selected ? colors.onPrimaryContainer : colors.onSurfaceVariant} />

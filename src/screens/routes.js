@@ -1,13 +1,19 @@
 // Every screen of the stack, by the name that `navigate` takes.
 
+import { AboutScreen } from './AboutScreen/AboutScreen'
 import { BridgeScreen } from './BridgeScreen/BridgeScreen'
 import { HomeTabs } from './HomeTabs'
+import { QsoScreen } from './QsoScreen/QsoScreen'
 import { RigScreen } from './RigScreen/RigScreen'
 import { SettingsScreen } from './SettingsScreen/SettingsScreen'
+import { TrashScreen } from './TrashScreen/TrashScreen'
 
 export const ROUTES = {
   Home: HomeTabs,
   Bridge: BridgeScreen,
   Rig: RigScreen,
+  Qso: QsoScreen,
+  Trash: TrashScreen,
+  About: AboutScreen,
   Settings: SettingsScreen
 }

@@ -2,9 +2,13 @@
 
 import { stationApi } from './stationApi'
 
-export const { useQsoQuery, useQsoCountQuery } = stationApi.injectEndpoints({
+const logRead = (build, read) => build.query({ query: argument => station => read(station.logbook, argument), providesTags: ['log'] })
+
+export const { useQsoQuery, useQsoCountQuery, useQsosAroundQuery, useBandsAndModesQuery } = stationApi.injectEndpoints({
   endpoints: build => ({
-    qso: build.query({ query: id => station => station.logbook.get(id), providesTags: ['log'] }),
-    qsoCount: build.query({ query: selection => station => station.logbook.count(selection), providesTags: ['log'] })
+    qso: logRead(build, (logbook, id) => logbook.get(id)),
+    qsoCount: logRead(build, (logbook, selection) => logbook.count(selection)),
+    qsosAround: logRead(build, (logbook, { selection, ...place }) => logbook.around(selection, place)),
+    bandsAndModes: logRead(build, logbook => logbook.bandsAndModes())
   })
 })

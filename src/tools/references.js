@@ -1,6 +1,6 @@
 // A contact's parks, summits and reserves, whether they came in their own fields or as SIG and SIG_INFO.
 
-const FIELDS = {
+export const REFERENCE_FIELDS = {
   theirs: { POTA: 'potaRef', SOTA: 'sotaRef', WWFF: 'wwffRef', program: 'SIG', info: 'SIG_INFO' },
   mine: { POTA: 'myPotaRef', SOTA: 'mySotaRef', WWFF: 'myWwffRef', program: 'MY_SIG', info: 'MY_SIG_INFO' }
 }
@@ -19,7 +19,7 @@ export function splitReferences (text) {
 
 /** `side` is 'mine' or 'theirs'. */
 export function referencesOf (qso, program, side) {
-  const fields = FIELDS[side]
+  const fields = REFERENCE_FIELDS[side]
   const imported = qso.extraAdif?.[fields.program]?.toUpperCase() === program && qso.extraAdif[fields.info]
   return splitReferences(qso[fields[program]] || imported)
 }

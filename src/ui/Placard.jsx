@@ -1,7 +1,7 @@
 // What a screen shows in place of its content: that it is empty, loading or has failed, and what to do next.
 
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { ActivityIndicator, Icon, Text, useTheme } from 'react-native-paper'
 
 import { inWords } from '../i18n'
@@ -20,6 +20,11 @@ export function Placard ({ icon, title, text, children }) {
       <ActionRow style={styles.actions}>{children}</ActionRow>
     </View>
   )
+}
+
+/** For a screen that does not scroll by itself. */
+export function ScrollingPlacard (props) {
+  return <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ flexGrow: 1 }}><Placard {...props} /></ScrollView>
 }
 
 /** Stands in for an RTK Query result that has no data yet. */

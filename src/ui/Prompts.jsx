@@ -43,7 +43,8 @@ export function PromptProvider ({ children }) {
 
   return (
     <PromptContext value={prompts}>
-      {children}
+      {/* A host of their own lets the screens' dialogs ask too, and keeps questions above them. */}
+      <Portal.Host>{children}</Portal.Host>
       {question && (
         <Modal
           title={question.title}

@@ -14,6 +14,23 @@ export const settings = {
   trash: 'Trash',
   about: 'About',
   version: 'Version {{version}}',
+  privacy: 'No account, no ads and no tracking. Your log stays on this phone until you sync or export it.',
+  credits: 'Country prefixes come from the country files by AD1C, through Ham2K. Map outlines come from Natural Earth.',
+  licences: 'Licences',
+  welcome: {
+    title: 'Who is on the air?',
+    text: 'Your callsign and grid go on each contact that you log. You can change them later in Settings.',
+    skip: 'Skip',
+    start: 'Start logging'
+  },
+  station: {
+    callHint: 'The callsign that you operate under.',
+    gridHint: 'Your Maidenhead locator, such as FN31pr.',
+    fillTitle: 'Fill in your callsign?',
+    fillText_one: '1 contact has no own callsign, and no service takes it without one. Was it made as {{call}}?',
+    fillText_other: '{{count, number}} contacts have no own callsign, and no service takes them without one. Were they all made as {{call}}?',
+    fill: 'Fill in'
+  },
   details: {
     services: 'LoTW, eQSL, QRZ and 18 more',
     lookup: 'Names, grids and photos from QRZ',

@@ -1,10 +1,65 @@
-// The Log tab.
+// The Log tab: the master log, newest first.
 
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useQsoCountQuery } from '../../store/log'
+import { Action } from '../../ui/Action'
+import { ScrollingPlacard } from '../../ui/Placard'
 import { HomeScreen } from '../components/HomeScreen'
+import { pickingBar } from '../components/pickingBar'
+import { QsoList } from '../components/QsoList'
+import { Tip } from '../components/Tip'
+import { usePicks } from '../components/usePicks'
+import { useQsoWindow } from '../components/useQsoWindow'
 
-export function LogScreen () {
+import { FilterBar } from './components/FilterBar'
+import { HeldRow } from './components/HeldRow'
+import { LogSummary } from './components/LogSummary'
+import { NewQsoButton } from './components/NewQsoButton'
+import { PickedActions } from './components/PickedActions'
+import { useLogFilter } from './useLogFilter'
+
+export function LogScreen ({ navigation }) {
   const { t } = useTranslation()
-  return <HomeScreen title={t('common.screens.Log')} />
+  const filter = useLogFilter()
+  const shown = useQsoWindow(filter.selection)
+  const picks = usePicks(filter.selection)
+  const { data: total } = useQsoCountQuery({})
+
+  const { rewind } = shown
+  useEffect(() => navigation.addListener('tabPress', rewind), [navigation, rewind])
+
+  function addContact () {
+    rewind()
+    navigation.navigate('QsoForm', {})
+  }
+
+  const header = (
+    <>
+      <Tip screen='Log' />
+      <HeldRow />
+      <LogSummary filter={filter} onSelect={picks.start} />
+    </>
+  )
+  const empty = total === 0
+    ? (
+        <ScrollingPlacard icon='notebook-outline' title={t('log.empty.title')} text={t('log.empty.text')}>
+          <Action mode='contained' icon='plus' label={t('log.empty.add')} onPress={addContact} />
+        </ScrollingPlacard>
+      )
+    : filter.narrows && (
+      <ScrollingPlacard icon='text-search' title={t('log.noMatch.title')} text={t('log.noMatch.text')}>
+        <Action mode='outlined' label={t('log.filter.clear')} onPress={filter.clear} />
+      </ScrollingPlacard>
+    )
+
+  return (
+    <HomeScreen title={t('common.screens.Log')} scrolls={false} {...pickingBar(picks, t)}>
+      {total > 0 && <FilterBar filter={filter} />}
+      <QsoList shown={shown} picks={picks} header={header} empty={empty} />
+      {picks.picking && <PickedActions picks={picks} />}
+      {total > 0 && !picks.picking && <NewQsoButton onPress={addContact} />}
+    </HomeScreen>
+  )
 }

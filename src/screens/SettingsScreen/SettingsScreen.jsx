@@ -10,12 +10,11 @@ import { Screen } from '../../ui/Screen'
 import { Tip } from '../components/Tip'
 
 import { FontScaleRow } from './components/FontScaleRow'
+import { MyStationRow } from './components/MyStationRow'
 import { ThemeRow } from './components/ThemeRow'
 
 export function SettingsScreen ({ navigation }) {
   const { t } = useTranslation()
-  const [myCall] = useSetting('myCall')
-  const [myGrid] = useSetting('myGrid')
   const [bridgeOn] = useSetting('n1mmOn')
   const [port] = useSetting('n1mmPort')
   const [rigName] = useSetting('rigName')
@@ -29,7 +28,7 @@ export function SettingsScreen ({ navigation }) {
     <Screen title={t('common.screens.Settings')}>
       <Tip screen='Settings' />
       <RowHeading>{t('settings.headings.station')}</RowHeading>
-      {link('MyStation', 'radio-tower', 'myStation', [myCall, myGrid].filter(Boolean).join(' · ') || t('settings.notSet'))}
+      <MyStationRow />
       {link('Rig', 'bluetooth', 'rig', rigName || undefined)}
       {link('Bridge', 'lan', 'bridge', bridgeOn ? t('settings.bridgeOn', { port }) : t('settings.off'))}
 

@@ -1,0 +1,43 @@
+// Which contacts of a list the operator has ticked: a few by id, or all that the list finds but a few.
+
+import { useCallback, useState } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { BackHandler } from 'react-native'
+
+import { useQsoCountQuery } from '../../store/log'
+
+const NONE = { all: false, toggled: [] }
+
+/** `listed` is the list's selection. The result's `selection` is the ticked part of it, so a contact that is filtered out is never touched. */
+export function usePicks (listed) {
+  const [picks, setPicks] = useState()
+  const { all, toggled } = picks ?? NONE
+  const picking = Boolean(picks)
+  const selection = { ...listed, [all ? 'except' : 'ids']: toggled }
+  const { data: count = 0 } = useQsoCountQuery(selection, { skip: !picking })
+
+  const stop = useCallback(() => setPicks(undefined), [])
+  const toggle = useCallback(({ id }) => setPicks((before = NONE) => ({
+    ...before,
+    toggled: before.toggled.includes(id) ? before.toggled.filter(other => other !== id) : [...before.toggled, id]
+  })), [])
+
+  useFocusEffect(useCallback(() => {
+    if (!picking) return undefined
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      stop()
+      return true
+    }).remove
+  }, [picking, stop]))
+
+  return {
+    picking,
+    selection,
+    count,
+    isPicked: ({ id }) => all !== toggled.includes(id),
+    toggle,
+    start: () => setPicks(NONE),
+    pickAll: () => setPicks({ all: true, toggled: [] }),
+    stop
+  }
+}
