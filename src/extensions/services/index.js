@@ -1,3 +1,7 @@
 // Every logging service, in the order of their cards.
 
-export const SERVICES = []
+import { wavelog } from './wavelog/wavelog'
+
+export const SERVICES = [
+  wavelog
+]
