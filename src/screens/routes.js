@@ -3,6 +3,7 @@
 import { AboutScreen } from './AboutScreen/AboutScreen'
 import { BridgeScreen } from './BridgeScreen/BridgeScreen'
 import { HomeTabs } from './HomeTabs'
+import { QsoFormScreen } from './QsoFormScreen/QsoFormScreen'
 import { QsoScreen } from './QsoScreen/QsoScreen'
 import { RigScreen } from './RigScreen/RigScreen'
 import { SettingsScreen } from './SettingsScreen/SettingsScreen'
@@ -13,6 +14,7 @@ export const ROUTES = {
   Bridge: BridgeScreen,
   Rig: RigScreen,
   Qso: QsoScreen,
+  QsoForm: QsoFormScreen,
   Trash: TrashScreen,
   About: AboutScreen,
   Settings: SettingsScreen

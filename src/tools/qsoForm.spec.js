@@ -36,6 +36,8 @@ describe('a new contact', () => {
     ['time', '0:03:15z', { qsoDateTimeUtc: '2026-06-10T00:03:15Z' }],
     ['time', '2358', { qsoDateTimeUtc: '2026-06-09T23:58:00Z' }],
     ['satName', 'ao-91', { satName: 'AO-91', propMode: 'SAT' }],
+    ['satName', 'iss', { satName: 'ARISS' }],
+    ['satName', 'new-1', { satName: 'NEW-1' }],
     ['freqRxMHz', '145.96', { freqRxMHz: 145.96, bandRx: '2m' }]
   ])('reads %s typed as "%s"', (name, text, fields) => {
     expect(read({ [name]: text })).toMatchObject({ fields })

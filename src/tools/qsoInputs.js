@@ -1,6 +1,7 @@
 // The rule of each input of a contact. A rule takes trimmed text that is not empty, and returns the value or throws a Problem.
 
 import { SUBMODES_BY_MODE } from '../data/modes'
+import { SATELLITES } from '../data/satellites'
 
 import { cleanCallsign, isCallsign } from './callsigns'
 import { readFrequency } from './frequencies'
@@ -21,6 +22,7 @@ const MODE_BY_SPELLING = new Map([
   ['BPSK63', 'PSK63'],
   ['JS8CALL', 'JS8']
 ])
+const SATELLITE_BY_SPELLING = new Map(SATELLITES.flatMap(({ name, aliases }) => [name, ...aliases].map(spelling => [squeezed(spelling), name])))
 
 /** The modes and submodes whose names start with the text. */
 export function modesStartingWith (text) {
@@ -37,6 +39,7 @@ const callsign = text => isCallsign(cleanCallsign(text)) ? cleanCallsign(text) :
 const grid = text => isGrid(text) ? cleanGrid(text) : refuse('common.badGrid')
 const frequency = text => readFrequency(text) ?? refuse('entry.badFrequency')
 const mode = text => MODE_BY_SPELLING.get(squeezed(text)) ?? refuse('entry.badMode')
+const satellite = text => SATELLITE_BY_SPELLING.get(squeezed(text)) ?? capitals(text)
 const serial = text => /^\d{1,9}$/.test(text) ? Number(text) : refuse('entry.badSerial')
 // Morse operators send N for 9.
 const report = text => capitals(text).replace(/^[1-5][\dN]{2}$/, cut => cut.replace(/N/g, '9'))
@@ -77,7 +80,7 @@ export const INPUT_RULES = {
   stxString: capitals,
   srxString: capitals,
   propMode: asTyped,
-  satName: capitals,
+  satName: satellite,
   satMode: capitals,
   freqRxMHz: frequency,
   date: day,

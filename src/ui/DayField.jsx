@@ -10,7 +10,7 @@ import { Field } from './Field'
 const DAY_LENGTH = 'YYYY-MM-DD'.length
 
 /** `value` is the text so far: check it with `isDay` before use. A bad date says so by itself. */
-export function DayField ({ value = '', onChange, error, ...props }) {
+export function DayField ({ value = '', onChange, onFocus, error, ...props }) {
   const { t } = useTranslation()
   const [typing, setTyping] = useState(false)
   const finished = typing ? value.length === DAY_LENGTH : value !== ''
@@ -21,7 +21,10 @@ export function DayField ({ value = '', onChange, error, ...props }) {
       value={value}
       error={error ?? (finished && !isDay(value) ? t('common.badDay') : undefined)}
       onChange={text => onChange(dashed(text))}
-      onFocus={() => setTyping(true)}
+      onFocus={() => {
+        setTyping(true)
+        onFocus?.()
+      }}
       onBlur={() => setTyping(false)}
       {...props}
     />

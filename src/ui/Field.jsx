@@ -25,7 +25,8 @@ const KINDS = {
   figures: { input: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' }, mono: true }
 }
 
-export function Field ({ kind = 'text', label, value, onChange, error, warning, hint, style, ...props }) {
+/** A `prominent` field is the one that the screen is about. */
+export function Field ({ kind = 'text', prominent, label, value, onChange, error, warning, hint, style, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
   const { dark } = useTheme()
@@ -54,7 +55,8 @@ export function Field ({ kind = 'text', label, value, onChange, error, warning, 
         onChangeText={text => onChange(tidy ? tidy(text) : text)}
         error={Boolean(error)}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        contentStyle={mono && styles.mono}
+        style={[styles.input, prominent && styles.prominent]}
+        contentStyle={mono && (prominent ? styles.monoStrong : styles.mono)}
         {...input}
         {...secretInput}
         {...props}
@@ -66,7 +68,11 @@ export function Field ({ kind = 'text', label, value, onChange, error, warning, 
   )
 }
 
-const stylesFor = ({ colors, typefaces }) => ({
+const stylesFor = ({ colors, fonts, typefaces }) => ({
+  // Paper takes an input's size from its style, not from the theme.
+  input: { fontSize: fonts.bodyLarge.fontSize },
+  prominent: { fontSize: fonts.titleLarge.fontSize },
+  monoStrong: { fontFamily: typefaces.monoStrong, color: colors.primary },
   mono: { fontFamily: typefaces.mono },
   warning: { color: colors.caution }
 })

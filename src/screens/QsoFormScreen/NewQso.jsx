@@ -1,0 +1,105 @@
+// Logging new contacts, one after another.
+
+import { useTranslation } from 'react-i18next'
+
+import { useStation } from '../../store/hooks'
+import { hasTyping, textOf, withGiven, withoutTyped } from '../../tools/qsoDraft'
+import { readNewContact } from '../../tools/qsoForm'
+import { utcText } from '../../tools/time'
+import { Action } from '../../ui/Action'
+import { BarAction } from '../../ui/BarAction'
+import { Note } from '../../ui/Note'
+import { usePrompts } from '../../ui/Prompts'
+import { useTask } from '../../ui/useTask'
+
+import { QsoForm } from './components/QsoForm'
+import { TuneAction } from './components/TuneAction'
+import { formOf } from './formContext'
+import { useFormControls } from './useFormControls'
+import { useLeaving } from './useLeaving'
+import { useNewContacts } from './useNewContacts'
+import { useNow } from './useNow'
+import { useRadioDial } from './useRadioDial'
+
+export function NewQso ({ start }) {
+  const { t } = useTranslation()
+  const { clock } = useStation()
+  const { ask, confirm, notify } = usePrompts()
+  const { draft, setAside, desk, submit, clear, resume } = useNewContacts(start)
+  const inputs = useFormControls(desk, saveAndNext)
+  const { controls } = inputs
+  const now = useNow()
+  const reading = readNewContact(textOf(draft), now)
+
+  useRadioDial(draft, desk)
+
+  const returnToLog = useLeaving(hasTyping(draft), async () => {
+    const choices = ['discard', 'keep'].map(value => ({ value, label: t(`entry.leave.${value}`) }))
+    const choice = await ask({ title: t('entry.leave.title'), text: t('entry.leave.newText'), choices })
+    if (choice === 'discard') desk.changeDraft(left => ({ ...left, typed: {} }))
+    return Boolean(choice)
+  })
+
+  /** What the form holds this instant, or undefined if it has errors, which then show. */
+  function checked () {
+    const { fields, errors } = readNewContact(textOf(desk.current().draft), clock.now())
+    return controls.accepts(errors) ? fields : undefined
+  }
+
+  // True just after a save, so that the second tap of a double tap finds nothing to do.
+  const isBetweenContacts = ({ draft, saving, hasLogged }) => (hasLogged || saving.length > 0) && !hasTyping(draft)
+
+  function saveAndNext () {
+    if (!isBetweenContacts(desk.current())) {
+      const fields = checked()
+      if (!fields) return
+      submit(fields)
+    }
+    controls.focus('call')
+  }
+
+  const [save, isSaving] = useTask(async () => {
+    if (isBetweenContacts(desk.current())) return returnToLog()
+    const fields = checked()
+    if (!fields || !await submit(fields)) return
+    if (!fields.band) notify(t('entry.savedWithoutBand', fields))
+    returnToLog()
+  })
+
+  const [clearAfterAsking] = useTask(async () => {
+    if (hasTyping(draft) && !await confirm({ title: t('entry.clearing.title'), text: t('entry.clearing.text'), label: t('entry.leave.discard') })) return
+    await clear()
+    controls.accepts({})
+    controls.focus('call')
+  })
+
+  const followClock = () => desk.changeDraft(current => withoutTyped(current, ['date', 'time']))
+  const followRadio = () => desk.changeDraft(current => withoutTyped(withGiven(current, { freqMHz: textOf(current).freqMHz }), ['freqMHz']))
+
+  const { qsoDateTimeUtc = utcText(now), rstSent, rstRcvd } = reading.fields
+  const text = { date: qsoDateTimeUtc.slice(0, 10), time: qsoDateTimeUtc.slice(11, 16), rstSent, rstRcvd, ...textOf(draft) }
+
+  return (
+    <QsoForm
+      title={t('entry.newTitle')}
+      form={formOf(text, reading, inputs)}
+      actions={<BarAction icon='eraser' label={t('entry.clear')} onPress={clearAfterAsking} />}
+      underCall={(
+        <>
+          {draft.wasResumed && <Note tone='caution'>{t('entry.unfinished')}</Note>}
+          {setAside.map((other, index) => (
+            <Action key={index} icon='restore' label={t('entry.resume', { call: textOf(other).call || t('entry.unnamed') })} onPress={() => resume(other)} />
+          ))}
+        </>
+      )}
+      underDial={<TuneAction onTuned={followRadio} />}
+      underTime={('date' in draft.typed || 'time' in draft.typed) && <Action icon='clock-outline' label={t('entry.useNow')} onPress={followClock} />}
+      buttons={(
+        <>
+          <Action mode='outlined' icon='keyboard-return' label={t('entry.saveAndNext')} onPress={saveAndNext} />
+          <Action mode='contained' icon='check' label={t('common.save')} loading={isSaving} onPress={save} />
+        </>
+      )}
+    />
+  )
+}
