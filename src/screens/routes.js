@@ -6,6 +6,7 @@ import { HomeTabs } from './HomeTabs'
 import { QsoFormScreen } from './QsoFormScreen/QsoFormScreen'
 import { QsoScreen } from './QsoScreen/QsoScreen'
 import { RigScreen } from './RigScreen/RigScreen'
+import { RoverScreen } from './RoverScreen/RoverScreen'
 import { SettingsScreen } from './SettingsScreen/SettingsScreen'
 import { TrashScreen } from './TrashScreen/TrashScreen'
 
@@ -17,5 +18,6 @@ export const ROUTES = {
   QsoForm: QsoFormScreen,
   Trash: TrashScreen,
   About: AboutScreen,
+  Rover: RoverScreen,
   Settings: SettingsScreen
 }

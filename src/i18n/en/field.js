@@ -4,9 +4,8 @@ export const field = {
   openSettings: 'Open the phone\'s settings',
 
   rover: {
-    callsign: 'Callsign',
-    dictate: 'Dictate the callsign',
-    listening: 'Listening. Tap to stop',
+    dictate: 'Dictate',
+    listening: 'Stop listening',
     example: 'Spell it: "kilo one alpha bravo".',
     heard: 'Heard "{{words}}". Check it, then save.',
     notUnderstood: 'Heard "{{words}}", which spells no callsign. Try again, or type it.',
@@ -15,9 +14,9 @@ export const field = {
     notOnDevice: 'This phone cannot recognise English speech without sending audio away, so type the callsign.',
     speechFailed: 'Dictation stopped. Try again, or type the callsign.',
     needsPhone: 'Dictation needs a phone. In this preview, type the callsign.',
-    band: 'Band',
-    mode: 'Mode',
     choose: 'Choose',
+    loggingAs: 'Logging as {{details}}',
+    notSaved: 'Not saved. {{reason}}',
     saved: 'Saved {{call}} at {{time}} UTC'
   },
 

@@ -1,0 +1,61 @@
+// The callsign, large enough to check at a glance: dictated, or typed where dictation cannot be had.
+
+import { useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+
+import { inWords } from '../../../i18n'
+import { useStyles } from '../../../styles/useStyles'
+import { Field } from '../../../ui/Field'
+import { Note } from '../../../ui/Note'
+import { PhoneSettingsAction } from '../../components/PhoneSettingsAction'
+import { useDictation } from '../useDictation'
+
+import { BigButton } from './BigButton'
+
+/** Other props go to the input. */
+export function CallsignEntry ({ value, onChange, onDictate, ...props }) {
+  const { t } = useTranslation()
+  const styles = useStyles(stylesFor)
+  const { phase, call, message, toggle } = useDictation(onChange)
+  const input = useRef(undefined)
+  const isListening = phase === 'listening'
+  // What was heard stops mattering once its callsign is saved or corrected.
+  const isNews = message && (!call || call === value)
+
+  useEffect(() => {
+    if (phase === 'unavailable') input.current.focus()
+  }, [phase])
+
+  function dictate () {
+    Keyboard.dismiss()
+    onDictate()
+    toggle()
+  }
+
+  return (
+    <>
+      <Field ref={input} kind='callsign' value={value} onChange={onChange} contentStyle={styles.callsign} {...props} />
+      {phase !== 'unavailable' && (
+        <BigButton
+          tone={isListening ? 'live' : 'strong'}
+          icon={isListening ? 'stop-circle-outline' : 'microphone'}
+          label={t(isListening ? 'field.rover.listening' : 'field.rover.dictate')}
+          disabled={phase === 'preparing'}
+          style={styles.microphone}
+          onPress={dictate}
+        />
+      )}
+      <Note tone={isNews && !call ? 'caution' : 'info'} icon={phase === 'unavailable' ? 'microphone-off' : undefined}>
+        {isNews ? inWords(message) : t('field.rover.example')}
+      </Note>
+      {message?.key === 'field.rover.microphoneDenied' && <PhoneSettingsAction />}
+    </>
+  )
+}
+
+const stylesFor = ({ colors, touchSize, typefaces }) => ({
+  // Already as large as a long callsign allows across a phone, so it does not follow the font scale.
+  callsign: { minHeight: touchSize * 2, fontSize: touchSize, fontFamily: typefaces.monoStrong, color: colors.primary, textAlign: 'center' },
+  microphone: { flexGrow: 1, minHeight: touchSize * 2 }
+})
