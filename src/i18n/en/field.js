@@ -23,7 +23,7 @@ export const field = {
   bridge: {
     title: 'N1MM bridge',
     enable: 'Listen for N1MM Logger+',
-    about: 'Contacts from your contest logger join this log as you make them',
+    about: 'Its contacts join this log',
     port: 'UDP port',
     usePort: 'Use port {{port}}',
     badPort: 'A port is a number from 1024 to 65535. N1MM uses 12060.',

@@ -53,7 +53,7 @@ function RoverForm ({ carriedOver, navigation }) {
   const footer = (
     <>
       <View style={styles.footer}>
-        {lastSaved && <Note tone='good'>{t('field.rover.saved', { call: lastSaved.call, time: utcClock(lastSaved.qsoDateTimeUtc) })}</Note>}
+        {lastSaved && !inputs.call && <Note tone='good'>{t('field.rover.saved', { call: lastSaved.call, time: utcClock(lastSaved.qsoDateTimeUtc) })}</Note>}
         <BigButton tone='accent' icon='check-bold' label={t('common.save')} onPress={save} />
       </View>
       {isTypingCall && <DigitRow onKey={key => change({ call: (inputs.call ?? '') + key })} />}
@@ -63,7 +63,7 @@ function RoverForm ({ carriedOver, navigation }) {
   return (
     <Screen padded title={t('common.screens.Rover')} footer={footer}>
       <CallsignEntry {...fieldOf('call')} submitBehavior='submit' onSubmitEditing={save} onFocus={() => setTypingCall(true)} onDictate={leaveCall} />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.choices]}>
         <BigChoice title={t('entry.inputs.band')} choices={BANDS} chosen={fields.band} onChoose={chooseBand} style={styles.cell} />
         <BigChoice title={t('entry.inputs.mode')} choices={MODES} chosen={inputs.mode} onChoose={mode => change({ mode })} style={styles.cell} />
       </View>
@@ -83,6 +83,7 @@ function RoverForm ({ carriedOver, navigation }) {
 
 const stylesFor = ({ space, fontScale, readingWidth }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space(1.5) },
+  choices: { flexGrow: 1, alignContent: 'stretch' },
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * fontScale },
   footer: { width: '100%', maxWidth: readingWidth, alignSelf: 'center', paddingHorizontal: space(2), paddingVertical: space(1), gap: space(1) }
 })

@@ -2,7 +2,7 @@
 
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
+import { Keyboard, useWindowDimensions } from 'react-native'
 
 import { inWords } from '../../../i18n'
 import { useStyles } from '../../../styles/useStyles'
@@ -13,12 +13,19 @@ import { useDictation } from '../useDictation'
 
 import { BigButton } from './BigButton'
 
+// The input's margins take about this many characters' width, and a character is 0.6 of the font size wide.
+const MARGIN_CHARACTERS = 3
+const CHARACTER_WIDTH = 0.6
+const LARGEST_FONT = 56
+
 /** Other props go to the input. */
 export function CallsignEntry ({ value, onChange, onDictate, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
   const { phase, call, message, toggle } = useDictation(onChange)
   const input = useRef(undefined)
+  const { width } = useWindowDimensions()
+  const fittingSize = Math.min(LARGEST_FONT, width / (((value?.length ?? 0) + MARGIN_CHARACTERS) * CHARACTER_WIDTH))
   const isListening = phase === 'listening'
   // What was heard stops mattering once its callsign is saved or corrected.
   const isNews = message && (!call || call === value)
@@ -35,7 +42,15 @@ export function CallsignEntry ({ value, onChange, onDictate, ...props }) {
 
   return (
     <>
-      <Field ref={input} kind='callsign' value={value} onChange={onChange} contentStyle={styles.callsign} {...props} />
+      <Field
+        ref={input}
+        kind='callsign'
+        value={value}
+        onChange={onChange}
+        maxFontSizeMultiplier={1}
+        contentStyle={[styles.callsign, { fontSize: fittingSize }]}
+        {...props}
+      />
       {phase !== 'unavailable' && (
         <BigButton
           tone={isListening ? 'live' : 'strong'}
@@ -55,7 +70,6 @@ export function CallsignEntry ({ value, onChange, onDictate, ...props }) {
 }
 
 const stylesFor = ({ colors, touchSize, typefaces }) => ({
-  // Already as large as a long callsign allows across a phone, so it does not follow the font scale.
-  callsign: { minHeight: touchSize * 2, fontSize: touchSize, fontFamily: typefaces.monoStrong, color: colors.primary, textAlign: 'center' },
+  callsign: { minHeight: touchSize * 2, fontFamily: typefaces.monoStrong, color: colors.primary, textAlign: 'center' },
   microphone: { flexGrow: 1, minHeight: touchSize * 2 }
 })
