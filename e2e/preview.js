@@ -7,6 +7,11 @@ import { chromium } from 'playwright-core'
 
 const QUIET_CHROMIUM = ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-component-update']
 
+export function launchChromium () {
+  const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim()
+  return chromium.launch({ executablePath, args: QUIET_CHROMIUM })
+}
+
 export async function startCommand (args, command = 'preview/bin.mjs') {
   const child = spawn(process.execPath, [command, ...args], { stdio: ['ignore', 'pipe', 'inherit'] })
   const exited = once(child, 'exit')
@@ -18,8 +23,7 @@ export async function startCommand (args, command = 'preview/bin.mjs') {
 /** Resolves to `{ page, address, pageErrors, press (name), type (label, text), close () }`. Other options go to Playwright's page. */
 export async function openPreview ({ args = ['--practice'], command, ...pageOptions } = {}) {
   const { address, stop } = await startCommand(args, command)
-  const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim()
-  const browser = await chromium.launch({ executablePath, args: QUIET_CHROMIUM })
+  const browser = await launchChromium()
   const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...pageOptions })
   const pageErrors = []
   page.on('pageerror', error => pageErrors.push(error.stack))

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HamLogbook</string>
+    <string name="app_name">Ham Logbook</string>
 </resources>
