@@ -1,6 +1,7 @@
 // The one place where the app's parts are put together. It runs the same on a phone, in a test and in the command.
 
 import { createHttp } from './extensions/http'
+import { createLookup } from './extensions/lookup/lookup'
 import { createBridge } from './extensions/n1mm/bridge'
 import { createRig } from './extensions/rig/rig'
 import { openDatabase } from './logbook/database'
@@ -9,10 +10,10 @@ import { createLogbook } from './logbook/logbook'
 import { systemClock } from './tools/clock'
 
 /**
- * `driver`, `send`, `secrets`, `udp` and `bluetooth` come from the device. `settings` is `{ get (), merge (changes) }`.
- * `build` holds the publisher's keys.
+ * `driver`, `send`, `secrets`, `photos`, `udp` and `bluetooth` come from the device. `settings` is `{ get (), merge (changes) }`.
+ * `build` holds the publisher's keys. `lookupService` stands in for QRZ in a test.
  */
-export async function openStation ({ driver, send, secrets, udp, bluetooth, settings, build = {}, clock = systemClock }) {
+export async function openStation ({ driver, send, secrets, photos, udp, bluetooth, lookupService, settings, build = {}, clock = systemClock }) {
   const db = await openDatabase(driver)
   const http = createHttp({ send, clock })
   const logbook = createLogbook({ db, clock })
@@ -25,6 +26,7 @@ export async function openStation ({ driver, send, secrets, udp, bluetooth, sett
     clock: parts.clock,
     logbook,
     entry: createEntry(parts),
+    lookup: createLookup({ ...parts, photos, lookupService }),
     bridge,
     rig,
     async close () {

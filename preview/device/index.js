@@ -7,6 +7,7 @@ import { send } from '../../src/device/transport'
 
 import { createBluetooth } from './bluetooth'
 import { openKeyFile } from './keyFile'
+import { openPhotoFolder } from './photos'
 import { openDriver } from './sqlite'
 import { createUdp } from './udp'
 
@@ -19,6 +20,7 @@ export function openNodeDevice (folder) {
     udp: createUdp(),
     bluetooth: createBluetooth(),
     secrets: openKeyFile(join(folder, 'secrets.json')),
+    photos: openPhotoFolder(join(folder, 'photos')),
     storage: { getItem: settings.get, setItem: settings.set, removeItem: settings.remove },
     build: {
       clubLogApplicationKey: process.env.CLUBLOG_APPLICATION_KEY,

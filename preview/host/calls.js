@@ -11,6 +11,7 @@ export function serveCalls (socket, { openDevice, isPractice }) {
   const capabilities = {
     sqlite: device.driver,
     secrets: device.secrets,
+    photos: device.photos,
     storage: device.storage,
     build: { read: () => device.build, isPractice: () => isPractice },
     udp: relayUdp(device, post),

@@ -2,6 +2,7 @@
 
 import { createBluetooth } from './bluetooth'
 import { readBuildSettings } from './buildSettings'
+import { photos } from './photos'
 import { secrets } from './secrets'
 import { openDriver } from './sqlite'
 import { storage } from './storage'
@@ -15,6 +16,7 @@ export async function openDevice () {
     udp: createUdp(),
     bluetooth: createBluetooth(),
     secrets,
+    photos,
     storage,
     build: await readBuildSettings()
   }

@@ -3,6 +3,7 @@
 import { AboutScreen } from './AboutScreen/AboutScreen'
 import { BridgeScreen } from './BridgeScreen/BridgeScreen'
 import { HomeTabs } from './HomeTabs'
+import { LookupSettingsScreen } from './LookupSettingsScreen/LookupSettingsScreen'
 import { QsoFormScreen } from './QsoFormScreen/QsoFormScreen'
 import { QsoScreen } from './QsoScreen/QsoScreen'
 import { RigScreen } from './RigScreen/RigScreen'
@@ -16,6 +17,7 @@ export const ROUTES = {
   Rig: RigScreen,
   Qso: QsoScreen,
   QsoForm: QsoFormScreen,
+  LookupSettings: LookupSettingsScreen,
   Trash: TrashScreen,
   About: AboutScreen,
   Rover: RoverScreen,

@@ -14,3 +14,8 @@ export function isCallsign (text) {
 export function baseCall (call) {
   return parseCallsign(call).baseCall ?? call
 }
+
+/** Whether the text has a callsign's whole shape, as K1A has and K1 has not. */
+export function isWholeCallsign (text) {
+  return isCallsign(text) && /[A-Z0-9]\d[A-Z]/.test(text)
+}

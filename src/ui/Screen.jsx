@@ -14,7 +14,7 @@ import { BarAction } from './BarAction'
  * The body scrolls unless `scrolls` is false, as for a list or a map. `footer` stays above the keyboard.
  * A `home` screen has no back arrow, and leaves the bottom edge to the tab bar.
  */
-export function Screen ({ title, actions, home = false, scrolls = true, padded = false, footer, children }) {
+export function Screen ({ title, actions, home = false, scrolls = true, padded = false, scrollRef, footer, children }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
   const navigation = useNavigation()
@@ -29,7 +29,7 @@ export function Screen ({ title, actions, home = false, scrolls = true, padded =
       </Appbar.Header>
       <View style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom: home ? 0 : bottom }]}>
         {scrolls
-          ? <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.page, padded && styles.padded]}>{children}</ScrollView>
+          ? <ScrollView ref={scrollRef} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.page, padded && styles.padded]}>{children}</ScrollView>
           : children}
         {footer}
       </View>

@@ -123,8 +123,9 @@ export const entry = {
   station: {
     photo: 'Photo of {{call}}',
     path: '{{km, number}} km · {{degrees}}°',
+    roughPath: 'about $t(entry.station.path)',
     worked_one: 'Worked before: {{last}}',
-    worked_other: 'Worked {{count, number}} times, last {{last}}',
+    worked_other: 'Worked before ({{count, number}}×): {{last}}',
     new: { country: 'New country', band: 'New band' }
   }
 }

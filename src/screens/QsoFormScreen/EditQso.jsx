@@ -13,11 +13,14 @@ import { useTask } from '../../ui/useTask'
 import { useSaveContact } from '../components/useSaveContact'
 import { useTrash } from '../components/useTrash'
 
+import { Panel } from './components/Panel'
 import { QsoForm } from './components/QsoForm'
+import { StationCard } from './components/StationCard'
 import { formOf } from './formContext'
 import { useDesk } from './useDesk'
 import { useFormControls } from './useFormControls'
 import { useLeaving } from './useLeaving'
+import { useLookup } from './useLookup'
 
 export function EditQso ({ qso }) {
   const { t } = useTranslation()
@@ -27,6 +30,7 @@ export function EditQso ({ qso }) {
   // Changes are measured from the contact as it was opened, so that what a sync alters meanwhile is not written back.
   const [original] = useState(qso)
   const [{ draft }, desk] = useDesk(() => ({ draft: draftOf(original) }))
+  const station = useLookup(textOf(draft).call, original.id)
   const read = typed => readChanges(original, textOf(typed), clock.now())
 
   const returnToLog = useLeaving(hasTyping(draft), () => confirm({
@@ -50,6 +54,7 @@ export function EditQso ({ qso }) {
       form={formOf(textOf(draft), read(draft), inputs)}
       original={original}
       actions={<BarAction icon='trash-can-outline' label={t('common.delete')} onPress={() => trash({ ids: [original.id] })} />}
+      underCall={station.call ? <StationCard {...station} /> : <Panel />}
       buttons={<Action mode='contained' icon='check' label={t('common.save')} loading={isSaving} onPress={save} />}
     />
   )

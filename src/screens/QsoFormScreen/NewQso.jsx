@@ -5,18 +5,23 @@ import { useTranslation } from 'react-i18next'
 import { useStation } from '../../store/hooks'
 import { hasTyping, textOf, withGiven, withoutTyped } from '../../tools/qsoDraft'
 import { readNewContact } from '../../tools/qsoForm'
+import { detailsFor } from '../../tools/stationDetails'
 import { utcText } from '../../tools/time'
 import { Action } from '../../ui/Action'
 import { BarAction } from '../../ui/BarAction'
+import { utcClock } from '../../ui/formats'
 import { Note } from '../../ui/Note'
 import { usePrompts } from '../../ui/Prompts'
 import { useTask } from '../../ui/useTask'
 
+import { LastLogged } from './components/LastLogged'
 import { QsoForm } from './components/QsoForm'
+import { StationCard } from './components/StationCard'
 import { TuneAction } from './components/TuneAction'
 import { formOf } from './formContext'
 import { useFormControls } from './useFormControls'
 import { useLeaving } from './useLeaving'
+import { useLookup } from './useLookup'
 import { useNewContacts } from './useNewContacts'
 import { useNow } from './useNow'
 import { useRadioDial } from './useRadioDial'
@@ -31,6 +36,7 @@ export function NewQso ({ start }) {
   const now = useNow()
   const reading = readNewContact(textOf(draft), now)
 
+  const station = useLookup(textOf(draft).call)
   useRadioDial(draft, desk)
 
   const returnToLog = useLeaving(hasTyping(draft), async () => {
@@ -55,7 +61,7 @@ export function NewQso ({ start }) {
       if (!fields) return
       submit(fields)
     }
-    controls.focus('call')
+    controls.focus.moveTo('call')
   }
 
   const [save, isSaving] = useTask(async () => {
@@ -70,22 +76,24 @@ export function NewQso ({ start }) {
     if (hasTyping(draft) && !await confirm({ title: t('entry.clearing.title'), text: t('entry.clearing.text'), label: t('entry.leave.discard') })) return
     await clear()
     controls.accepts({})
-    controls.focus('call')
+    controls.focus.moveTo('call')
   })
 
   const followClock = () => desk.changeDraft(current => withoutTyped(current, ['date', 'time']))
   const followRadio = () => desk.changeDraft(current => withoutTyped(withGiven(current, { freqMHz: textOf(current).freqMHz }), ['freqMHz']))
 
   const { qsoDateTimeUtc = utcText(now), rstSent, rstRcvd } = reading.fields
-  const text = { date: qsoDateTimeUtc.slice(0, 10), time: qsoDateTimeUtc.slice(11, 16), rstSent, rstRcvd, ...textOf(draft) }
+  // These only show what saving will supply. They are never part of the draft, so they cannot overwrite it.
+  const supplied = { date: qsoDateTimeUtc.slice(0, 10), time: utcClock(qsoDateTimeUtc), rstSent, rstRcvd, ...detailsFor(textOf(draft), station.known ?? {}) }
 
   return (
     <QsoForm
       title={t('entry.newTitle')}
-      form={formOf(text, reading, inputs)}
+      form={formOf({ ...supplied, ...textOf(draft) }, reading, inputs)}
       actions={<BarAction icon='eraser' label={t('entry.clear')} onPress={clearAfterAsking} />}
       underCall={(
         <>
+          {station.call ? <StationCard {...station} hintsNovelty /> : <LastLogged />}
           {draft.wasResumed && <Note tone='caution'>{t('entry.unfinished')}</Note>}
           {setAside.map((other, index) => (
             <Action key={index} icon='restore' label={t('entry.resume', { call: textOf(other).call || t('entry.unnamed') })} onPress={() => resume(other)} />

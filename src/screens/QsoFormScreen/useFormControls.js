@@ -5,6 +5,8 @@ import debounce from 'debounce'
 
 import { textOf, withTyped } from '../../tools/qsoDraft'
 
+import { createFocus } from './focus'
+
 // A half-typed value is not yet a wrong one.
 const PAUSE_MS = 900
 
@@ -18,10 +20,10 @@ export function useFormControls (desk, onEnter) {
   useEffect(() => { enter.current = onEnter })
 
   const controls = useMemo(() => {
-    const [inputs, selections] = [{}, {}]
+    const selections = {}
     const afterPause = debounce(() => setTypingIn(undefined), PAUSE_MS)
     const set = texts => desk.changeDraft(draft => withTyped(draft, texts))
-    const focus = name => inputs[name]?.focus()
+    const focus = createFocus()
 
     function type (name, text) {
       set({ [name]: text })
@@ -35,7 +37,6 @@ export function useFormControls (desk, onEnter) {
       set,
       type,
       focus,
-      register: (name, input) => { inputs[name] = input },
       noteFocus: setFocused,
       noteSelection (name, selection) {
         selections[name] = selection
@@ -49,7 +50,7 @@ export function useFormControls (desk, onEnter) {
         type(name, text.slice(0, start) + character + text.slice(end))
         selections[name] = { start: position, end: position }
         setCursor({ name, selection: selections[name] })
-        focus(name)
+        focus.keep(name)
       },
       enter: () => enter.current(),
       /** Shows the errors of empty inputs too, and moves to the first. Returns whether there were none. */
@@ -64,7 +65,7 @@ export function useFormControls (desk, onEnter) {
   }, [desk])
 
   // After the draw, by when a closed section with an error has opened.
-  useEffect(() => { controls.focus(refusal?.name) }, [controls, refusal])
+  useEffect(() => { if (refusal) controls.focus.moveTo(refusal.name) }, [controls, refusal])
   useEffect(() => controls.stop, [controls])
 
   return { controls, focused, typingIn, cursor, wasRefused: Boolean(refusal) }

@@ -1,6 +1,6 @@
 // One input of the form, and a row of them that wraps when the text is large.
 
-import { memo, useCallback } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -28,17 +28,19 @@ export function Input ({ name, ...props }) {
 const SettledInput = memo(function SettledInput ({ as: Component = Field, name, characters = 12, controls, ...props }) {
   const { t } = useTranslation()
   const enterKey = !props.multiline && { submitBehavior: 'submit', onSubmitEditing: controls.enter }
+  const { frame, input } = controls.focus.refsOf(name)
   return (
-    <Component
-      ref={useCallback(input => controls.register(name, input), [controls, name])}
-      label={t(`entry.inputs.${name}`)}
-      style={useWidth(characters)}
-      onChange={text => controls.type(name, text)}
-      onFocus={() => controls.noteFocus(name)}
-      onSelectionChange={({ nativeEvent }) => controls.noteSelection(name, nativeEvent.selection)}
-      {...enterKey}
-      {...props}
-    />
+    <View ref={frame} style={useWidth(characters)}>
+      <Component
+        ref={input}
+        label={t(`entry.inputs.${name}`)}
+        onChange={text => controls.type(name, text)}
+        onFocus={() => controls.noteFocus(name)}
+        onSelectionChange={({ nativeEvent }) => controls.noteSelection(name, nativeEvent.selection)}
+        {...enterKey}
+        {...props}
+      />
+    </View>
   )
 })
 

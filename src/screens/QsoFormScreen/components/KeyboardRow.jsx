@@ -24,7 +24,7 @@ export function KeyboardRow () {
 
   function choose (mode) {
     controls.set({ mode })
-    controls.focus('call')
+    controls.focus.moveTo('call')
   }
 
   return (

@@ -19,12 +19,13 @@ import { Sections } from './Sections'
 export function QsoForm ({ form, original, buttons, underCall, underDial, underTime, ...screen }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
+  const { focus } = form.controls
   const footer = <><ActionBar>{buttons}</ActionBar><KeyboardRow /></>
 
   return (
     <FormContext value={form}>
-      <Screen footer={footer} {...screen}>
-        <View style={styles.form}>
+      <Screen scrollRef={focus.scroller} footer={footer} {...screen}>
+        <View ref={focus.page} style={styles.form}>
           <InputRow>
             <Input name='call' kind='callsign' characters={14} prominent autoFocus={!original} />
             <Input name='rstSent' kind='figures' characters={4} selectTextOnFocus />
