@@ -43,7 +43,7 @@ it('acceptance check 11: a contactinfo datagram is in the list within 2 s, and i
   expect(await page.getByText('VP8ZZ', { exact: true }).count()).toBe(0)
 })
 
-it('lets the simulated radio fill Rover Mode, and tunes it from there', async () => {
+it('lets the simulated radio fill Rover Mode and New QSO, and tunes it', async () => {
   const { page, press, type } = await openTestPreview()
   await press('Settings')
   await press(/^Rig/)
@@ -61,4 +61,8 @@ it('lets the simulated radio fill Rover Mode, and tunes it from there', async ()
   await press('Tune the radio to 21.300')
   await page.getByRole('button', { name: /^Tune the radio/ }).waitFor({ state: 'detached' })
   expect(await page.getByRole('textbox', { name: 'Frequency' }).inputValue()).toBe('21.300')
+
+  await press('Back')
+  await press('New QSO')
+  await page.waitForFunction(() => Array.from(document.querySelectorAll('input')).some(({ value }) => value === '21.300'))
 })

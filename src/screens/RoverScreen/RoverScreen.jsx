@@ -1,6 +1,6 @@
 // Rover Mode: logging on the move, with large buttons, dictation and one tap to save.
 
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { usePreventRemove } from '@react-navigation/native'
 import { useKeepAwake } from '@sayem314/react-native-keep-awake'
 import { useTranslation } from 'react-i18next'
@@ -42,6 +42,7 @@ function RoverForm ({ carriedOver, navigation }) {
   const { confirm } = usePrompts()
   const { inputs, fields, change, fieldOf, chooseBand, save, lastSaved } = useRoverContact(carriedOver)
   const [isTypingCall, setTypingCall] = useState(false)
+  const callInput = useRef(undefined)
   const leaveCall = () => setTypingCall(false)
   // These go into the contact without an input of their own, so they are kept in sight.
   const inherited = [fields.myCall, fields.myPotaRef, fields.mySotaRef, fields.myWwffRef, fields.contestId, fields.stx && `#${fields.stx}`].filter(Boolean)
@@ -50,19 +51,31 @@ function RoverForm ({ carriedOver, navigation }) {
     if (await confirm({ title: t('entry.leave.title'), text: t('entry.leave.newText'), label: t('entry.leave.discard') })) navigation.dispatch(data.action)
   })
 
+  function appendToCall (key) {
+    change({ call: (inputs.call ?? '') + key })
+    callInput.current.focus()
+  }
+
   const footer = (
     <>
       <View style={styles.footer}>
         {lastSaved && !inputs.call && <Note tone='good'>{t('field.rover.saved', { call: lastSaved.call, time: utcClock(lastSaved.qsoDateTimeUtc) })}</Note>}
         <BigButton tone='accent' icon='check-bold' label={t('common.save')} onPress={save} />
       </View>
-      {isTypingCall && <DigitRow onKey={key => change({ call: (inputs.call ?? '') + key })} />}
+      {isTypingCall && <DigitRow onKey={appendToCall} />}
     </>
   )
 
   return (
     <Screen padded title={t('common.screens.Rover')} footer={footer}>
-      <CallsignEntry {...fieldOf('call')} submitBehavior='submit' onSubmitEditing={save} onFocus={() => setTypingCall(true)} onDictate={leaveCall} />
+      <CallsignEntry
+        {...fieldOf('call')}
+        input={callInput}
+        submitBehavior='submit'
+        onSubmitEditing={save}
+        onFocus={() => setTypingCall(true)}
+        onDictate={leaveCall}
+      />
       <View style={[styles.row, styles.choices]}>
         <BigChoice title={t('entry.inputs.band')} choices={BANDS} chosen={fields.band} onChoose={chooseBand} style={styles.cell} />
         <BigChoice title={t('entry.inputs.mode')} choices={MODES} chosen={inputs.mode} onChoose={mode => change({ mode })} style={styles.cell} />

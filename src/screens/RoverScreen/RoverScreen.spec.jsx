@@ -145,3 +145,17 @@ it('follows the radio, tunes it on request, and says when it is lost', async () 
   act(bluetooth.goOutOfRange)
   expect(await screen.findByText(/connection to the radio was lost/)).toBeTruthy()
 })
+
+it('asks for the mode while the radio is in a data mode, and keeps the answer as the dial turns', async () => {
+  const radio = ic705({ dataFlag: '01' })
+  const app = await openRover({ bluetooth: simulatedBluetooth([radio]), settings: { rigName: radio.name } })
+  app.station.rig.connect()
+  await press('Mode, Choose')
+  await press('FT4', 'radio')
+
+  radio.hertz = 14080000
+  app.clock.advance(SECOND)
+  await screen.findByDisplayValue('14.080')
+
+  expect(screen.getByRole('button', { name: 'Mode, FT4' })).toBeTruthy()
+})

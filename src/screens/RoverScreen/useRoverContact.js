@@ -1,6 +1,6 @@
 // The contact being entered in Rover Mode: what it inherits, what the radio reads, and what the operator sets.
 
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { inWords } from '../../i18n'
@@ -8,7 +8,7 @@ import { useStation } from '../../store/hooks'
 import { useRigReading } from '../../store/rig'
 import { bandAt } from '../../tools/bands'
 import { readFrequency } from '../../tools/frequencies'
-import { splitMode } from '../../tools/modes'
+import { modeGroup, splitMode } from '../../tools/modes'
 import { inputsOf, readNewContact } from '../../tools/qsoForm'
 import { usePrompts } from '../../ui/Prompts'
 import { useTask } from '../../ui/useTask'
@@ -20,7 +20,6 @@ export function useRoverContact (carriedOver) {
   const { clock } = useStation()
   const { notify } = usePrompts()
   const saveContact = useSaveContact()
-  const reading = useRigReading()
   const [entered, setEntered] = useState({})
   const [showsErrors, setShowsErrors] = useState(false)
   const [lastSaved, setLastSaved] = useState()
@@ -29,9 +28,7 @@ export function useRoverContact (carriedOver) {
   const { fields, errors, warnings } = readNewContact(inputs, clock.now())
   const change = changes => setEntered(before => ({ ...before, ...changes }))
 
-  useEffect(() => {
-    if (reading) change({ ...inputsOf(reading), band: bandAt(reading.freqMHz) ?? '' })
-  }, [reading])
+  useRadioDial(fields, change)
 
   const [save] = useTask(async () => {
     const contact = readNewContact(inputs, clock.now())
@@ -66,4 +63,17 @@ export function useRoverContact (carriedOver) {
     save,
     lastSaved
   }
+}
+
+/** The frequency and the mode each follow the radio only when it changes them, so turning the dial leaves a chosen mode alone. */
+function useRadioDial (fields, change) {
+  const { freqMHz, mode, submode } = useRigReading() ?? {}
+  const isConnected = Boolean(freqMHz)
+
+  const takeFrequency = useEffectEvent(() => change({ ...inputsOf({ freqMHz }), band: bandAt(freqMHz) ?? '' }))
+  // A radio in a data mode cannot say which: a data mode stands, and any other must be chosen anew.
+  const takeMode = useEffectEvent(() => (mode || modeGroup(fields.mode) !== 'DATA') && change({ mode: submode ?? mode ?? '' }))
+
+  useEffect(() => { if (freqMHz) takeFrequency() }, [freqMHz])
+  useEffect(() => { if (isConnected) takeMode() }, [isConnected, mode, submode])
 }

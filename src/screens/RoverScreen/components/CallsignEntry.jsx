@@ -1,6 +1,6 @@
 // The callsign, large enough to check at a glance: dictated, or typed where dictation cannot be had.
 
-import { useEffect, useRef } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, useWindowDimensions } from 'react-native'
 
@@ -18,12 +18,11 @@ const MARGIN_CHARACTERS = 3
 const CHARACTER_WIDTH = 0.6
 const LARGEST_FONT = 56
 
-/** Other props go to the input. */
-export function CallsignEntry ({ value, onChange, onDictate, ...props }) {
+/** `input` is a ref to the text input, which also takes the other props. */
+export function CallsignEntry ({ input, value, onChange, onDictate, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
   const { phase, call, message, toggle } = useDictation(onChange)
-  const input = useRef(undefined)
   const { width } = useWindowDimensions()
   const fittingSize = Math.min(LARGEST_FONT, width / (((value?.length ?? 0) + MARGIN_CHARACTERS) * CHARACTER_WIDTH))
   const isListening = phase === 'listening'
@@ -32,7 +31,7 @@ export function CallsignEntry ({ value, onChange, onDictate, ...props }) {
 
   useEffect(() => {
     if (phase === 'unavailable') input.current.focus()
-  }, [phase])
+  }, [phase, input])
 
   function dictate () {
     Keyboard.dismiss()
