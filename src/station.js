@@ -4,20 +4,35 @@ import { createHttp } from './extensions/http'
 import { createLookup } from './extensions/lookup/lookup'
 import { createBridge } from './extensions/n1mm/bridge'
 import { createRig } from './extensions/rig/rig'
+import { SERVICES } from './extensions/services'
 import { openDatabase } from './logbook/database'
 import { createEntry } from './logbook/entry'
 import { createLogbook } from './logbook/logbook'
+import { createSync } from './sync'
 import { systemClock } from './tools/clock'
 
 /**
  * `driver`, `send`, `secrets`, `photos`, `udp` and `bluetooth` come from the device. `settings` is `{ get (), merge (changes) }`.
  * `build` holds the publisher's keys. `lookupService` stands in for QRZ in a test.
  */
-export async function openStation ({ driver, send, secrets, photos, udp, bluetooth, lookupService, settings, build = {}, clock = systemClock }) {
+export async function openStation ({
+  driver,
+  send,
+  secrets,
+  photos,
+  udp,
+  bluetooth,
+  lookupService,
+  settings,
+  build = {},
+  clock = systemClock,
+  services = SERVICES
+}) {
   const db = await openDatabase(driver)
   const http = createHttp({ send, clock })
   const logbook = createLogbook({ db, clock })
   const parts = { db, http, secrets, settings, build, clock, logbook }
+  const sync = createSync({ ...parts, services })
   const bridge = createBridge({ ...parts, udp })
   const rig = createRig({ ...parts, bluetooth })
 
@@ -25,12 +40,13 @@ export async function openStation ({ driver, send, secrets, photos, udp, bluetoo
     changes: db.changes,
     clock: parts.clock,
     logbook,
+    sync,
     entry: createEntry(parts),
     lookup: createLookup({ ...parts, photos, lookupService }),
     bridge,
     rig,
     async close () {
-      await Promise.all([bridge.close(), rig.disconnect()])
+      await Promise.all([sync.stop(), bridge.close(), rig.disconnect()])
       await db.close()
     }
   }

@@ -25,6 +25,6 @@ export function createLogbook ({ db, clock }) {
     trash: (selection, cause = 'operator') => update(selection, { deletedAt: now() }, cause),
     trashUndoably: (selection, cause) => db.write('log', sql => trashUndoably(sql, selection, { cause, at: now() })),
     untrash: (selection, cause = 'operator') => update({ ...selection, inTrash: true }, { deletedAt: null }, cause),
-    emptyTrash: () => update({ inTrash: true }, tombstoneFields(now()), 'purge')
+    emptyTrash: () => update({ inTrash: true }, tombstoneFields(now()))
   }
 }

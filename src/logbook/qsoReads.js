@@ -18,6 +18,11 @@ export async function qsoById (sql, id) {
   return rows.map(qsoOfRow)[0]
 }
 
+export async function qsosById (sql, ids) {
+  const rows = await sql(`SELECT * FROM qsos WHERE id IN ${LIST}`, [JSON.stringify(ids)])
+  return rows.map(qsoOfRow)
+}
+
 export async function qsosBySeq (sql, seqs) {
   const rows = await sql(`SELECT * FROM qsos WHERE seq IN ${LIST}`, [JSON.stringify(seqs)])
   return rows.map(qsoOfRow)

@@ -12,7 +12,7 @@ const CHANGEABLE = [...KEPT_AS_GIVEN, 'extraAdif', 'updatedAt']
 const PURGED = QSO_FIELDS.filter(field => !KEY_FIELDS.includes(field))
 
 // A file's "already uploaded" marks speak of the contact as it came, so that version outlives the first edit.
-const SNAPSHOT = `CASE WHEN source = 'import' THEN coalesce(asImported, json_object(
+const SNAPSHOT = `CASE WHEN source IN ('import', 'download') THEN coalesce(asImported, json_object(
   ${QSO_FIELDS.map(field => `'${field}', ${field}`).join()}, 'extraAdif', json(extraAdif))) END`
 
 const stored = value => value === undefined || value === '' ? null : value
@@ -49,7 +49,7 @@ export async function insertQsos (sql, qsos, { cause, at }) {
   return qsos.map((_, index) => firstSeq + index)
 }
 
-/** Sets the same fields on every contact that `{ where, params }` finds. Returns how many that was. */
+/** Sets the same fields on every contact that `{ where, params }` finds, and returns how many. With no `cause`, the last one stands. */
 export async function updateQsos (sql, { where, params }, fields, { cause, at }) {
   const values = { updatedAt: at, ...fields }
   if (fields.extraAdif) values.extraAdif = JSON.stringify(fields.extraAdif)
@@ -60,8 +60,8 @@ export async function updateQsos (sql, { where, params }, fields, { cause, at })
   // Adding the seq keeps revisions distinct within one statement.
   const base = await reserveRevisions(sql, await lastSeq(sql))
   await sql(
-    `UPDATE qsos SET ${assignments.join()}, revision = ? + seq, changeCause = ? WHERE ${where}`,
-    [...columns.map(column => stored(values[column])), base, cause, ...params]
+    `UPDATE qsos SET ${assignments.join()}, revision = ? + seq, changeCause = coalesce(?, changeCause) WHERE ${where}`,
+    [...columns.map(column => stored(values[column])), base, cause ?? null, ...params]
   )
   const [{ count }] = await sql('SELECT changes() AS count')
   return count

@@ -1,9 +1,9 @@
 // The ways a contact can be confirmed, and the ADIF field that says so for each.
 
 export const CONFIRMATION_CHANNELS = [
-  { channel: 'lotw', field: 'LOTW_QSL_RCVD', values: ['Y', 'V'], dateField: 'LOTW_QSLRDATE' },
+  { channel: 'lotw', field: 'LOTW_QSL_RCVD', values: ['Y', 'V'], dateField: 'LOTW_QSLRDATE', provesUpload: true },
   { channel: 'eqsl', field: 'EQSL_QSL_RCVD', values: ['Y', 'V'], dateField: 'EQSL_QSLRDATE' },
-  { channel: 'qrz', field: 'APP_QRZLOG_STATUS', values: ['C'], dateField: 'APP_QRZLOG_QSLDATE' },
+  { channel: 'qrz', field: 'APP_QRZLOG_STATUS', values: ['C'], dateField: 'APP_QRZLOG_QSLDATE', provesUpload: true },
   { channel: 'clublog', field: 'APP_HAMLOGBOOK_CLUBLOG_MATCH', values: ['Y'] },
   { channel: 'paper', field: 'QSL_RCVD', values: ['Y', 'V'], dateField: 'QSLRDATE' }
 ]

@@ -1,0 +1,73 @@
+// Sync FROM: merges a service's records page by page. The cursor moves only once all of them are in.
+
+import { seqsNeverSeen } from '../logbook/linkStore'
+import { chunked } from '../tools/lists'
+import { stopIfCancelled } from '../tools/problem'
+import { utcText } from '../tools/time'
+
+import { changeLinks } from './ledger'
+import { createMerger } from './merge'
+import { mirrorDeletions } from './remoteDeletions'
+import { testAccount } from './testing'
+
+const RECORDS_PER_STEP = 500
+
+export async function download (run, { full = false } = {}) {
+  const { db, clock, ledger, session, tally } = run
+  Object.assign(tally, { total: 0, added: 0, held: 0, updated: 0, deleted: 0 })
+  if (run.view.service.refreshesBeforeSync) await testAccount(run)
+
+  const merger = createMerger(run)
+  const deletedIds = []
+  const unsure = []
+
+  async function mergeAll (records, moreToCome) {
+    for (const step of chunked(records, RECORDS_PER_STEP)) {
+      stopIfCancelled(run.signal)
+      await ledger.follow()
+      unsure.push(...await db.write('log', sql => merger.merge(sql, step, moreToCome)))
+      await clock.breathe()
+    }
+  }
+
+  async function onPage (records) {
+    const named = records.map(record => ({ ...record, remoteId: record.remoteId == null ? undefined : String(record.remoteId) }))
+    const present = named.filter(({ deleted }) => !deleted)
+    named.forEach(({ deleted, remoteId }) => deleted && remoteId && deletedIds.push(remoteId))
+    await mergeAll(present, true)
+    tally.total += present.length
+    run.report({ done: tally.total })
+  }
+
+  const connection = await session.ready()
+  const { cursor, notice, listsUploadsBefore } = await connection.download(full ? undefined : run.view.account.cursor, { onPage, full })
+  // Sorted by call, so that records which compete for a contact meet in one step.
+  await mergeAll(unsure.splice(0).sort((one, other) => one.qso.call < other.qso.call ? -1 : Number(one.qso.call > other.qso.call)), false)
+  const remoteDeletes = await mirrorDeletions(run, deletedIds)
+  if (listsUploadsBefore) await offerAgain(run, listsUploadsBefore)
+
+  return {
+    cursor,
+    remoteDeletes,
+    notice: session.safe(notice),
+    lastDownloadAt: utcText(clock.now()),
+    lastDownloadCount: tally.total,
+    lastDownloadNew: tally.added
+  }
+}
+
+/** An upload that the service accepted, and then never listed, rests as refused until the operator retries it. */
+async function offerAgain ({ db, view }, sentBefore) {
+  const seqs = await seqsNeverSeen(db.sql, view.account.seq, utcText(new Date(sentBefore).getTime()))
+  for (const step of chunked(seqs, RECORDS_PER_STEP)) {
+    await db.write('sync', sql => changeLinks(sql, view, step, link => ({
+      ...link,
+      copy: undefined,
+      sentHash: undefined,
+      sentAt: undefined,
+      restingHash: link.sentHash,
+      restsAs: 'refused',
+      message: { key: 'sync.dropped' }
+    })))
+  }
+}

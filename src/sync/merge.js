@@ -1,0 +1,131 @@
+// Merges downloaded records into the log: a match gains its confirmations, and anything else is inserted.
+
+import { BLANK_LINK, copiesOf, linksOfAccount, saveLinks, seqsWithRemoteIds } from '../logbook/linkStore'
+import { createMatcher, UNSURE } from '../logbook/matching'
+import { qsosBySeq } from '../logbook/qsoReads'
+import { insertQsos, updateQsos, withSeqs } from '../logbook/qsoWrites'
+import { gainedConfirmations } from '../tools/confirmations'
+import { groupedBy } from '../tools/lists'
+import { keyOf, secondsApart } from '../tools/qsoKey'
+
+import { changeLinksOf } from './ledger'
+import { NEAR_SECONDS, nearContacts } from './nearby'
+import { withFormer } from './outcomes'
+import { baselineOf, editsSince } from './remoteEdits'
+import { hashOf } from './sentHash'
+import { copyOfRecord, tied } from './ties'
+
+export function createMerger ({ view, clock, settings, tally }) {
+  const { account, service } = view
+  // The other station's card and our own record can both be about one contact.
+  const matchers = { own: createMatcher({ doubtSeconds: NEAR_SECONDS }), claim: createMatcher({ doubtSeconds: NEAR_SECONDS }) }
+  const matcherOf = ({ claim }) => claim ? matchers.claim : matchers.own
+  const change = () => ({ cause: 'download', at: new Date(clock.now()).toISOString() })
+  const onlyCall = account.calls.length === 1 ? account.calls[0] : undefined
+
+  /** Resolves to the records that must wait until the whole download is known. */
+  async function merge (sql, given, moreToCome) {
+    const records = given.map(record => record.qso.myCall || !onlyCall ? record : { ...record, qso: { ...record.qso, myCall: onlyCall } })
+    const matches = await matchById(sql, records)
+    for (const group of groupedBy(records.filter(record => !matches.has(record)), matcherOf).values()) {
+      const found = await matcherOf(group[0]).match(sql, group.map(({ qso }) => qso), { moreToCome })
+      group.forEach((record, index) => matches.set(record, found[index]))
+    }
+    await update(sql, records.filter(record => matches.get(record)?.seq), matches)
+    await insert(sql, withoutRepeats(records.filter(record => !matches.get(record))), moreToCome)
+    return records.filter(record => matches.get(record) === UNSURE)
+  }
+
+  async function matchById (sql, records) {
+    const seqs = await seqsWithRemoteIds(sql, account.seq, records.flatMap(({ remoteId }) => remoteId ?? []))
+    if (seqs.length === 0) return new Map()
+    const links = await linksOfAccount(sql, account.seq, seqs)
+    const holdings = (await qsosBySeq(sql, seqs)).flatMap(qso => {
+      const link = links.get(qso.seq) ?? BLANK_LINK
+      return copiesOf(link).map(copy => ({ qso, copy, rank: (qso.deletedAt ? 2 : 0) + (copy === link.copy ? 0 : 1) }))
+    })
+    const holdersOf = groupedBy(holdings.filter(({ copy }) => copy.remoteId), ({ copy }) => copy.remoteId)
+
+    return new Map(records.filter(({ remoteId }) => holdersOf.has(remoteId)).map(record => {
+      const holders = holdersOf.get(record.remoteId)
+        .sort((one, other) => one.rank - other.rank || secondsApart(one.copy, record.qso) - secondsApart(other.copy, record.qso))
+      for (const { qso, copy } of holders) matchers.own.take(qso.seq, copy)
+      return [record, { seq: holders[0].qso.seq, byId: true, isSoleHolder: holders.filter(({ rank }) => rank === 0).length === 1 }]
+    }))
+  }
+
+  async function update (sql, records, matches) {
+    if (records.length === 0) return
+    const recordsOf = groupedBy(records, record => matches.get(record).seq)
+    const qsos = await qsosBySeq(sql, Array.from(recordsOf.keys()))
+    const links = service.abilities.bringsEdits ? await linksOfAccount(sql, account.seq, Array.from(recordsOf.keys())) : new Map()
+    const edited = new Set()
+
+    for (const qso of qsos.filter(({ deletedAt }) => !deletedAt)) {
+      const fields = {}
+      for (const record of recordsOf.get(qso.seq)) {
+        const gained = gainedConfirmations({ ...qso, ...fields }, record.qso)
+        if (Object.keys(gained).length > 0) fields.extraAdif = { ...qso.extraAdif, ...fields.extraAdif, ...gained }
+        const link = links.get(qso.seq)
+        const mayEdit = link?.baseline && link.status === 'sent' && matches.get(record).isSoleHolder && link.copy?.remoteId === record.remoteId
+        const edits = mayEdit ? editsSince(link.baseline, record.qso) : {}
+        if (Object.keys(edits).length > 0) edited.add(qso.seq)
+        Object.assign(fields, edits)
+      }
+      if (Object.keys(fields).length === 0) continue
+      // A confirmation is no edit, so it must not make this version win against a backup's newer one.
+      await updateQsos(sql, withSeqs([qso.seq]), edited.has(qso.seq) ? fields : { ...fields, updatedAt: qso.updatedAt }, change())
+      Object.assign(qso, fields)
+      tally.updated++
+    }
+
+    await changeLinksOf(sql, view, qsos, (stored, qso) => recordsOf.get(qso.seq).reduce((link, record) => {
+      const next = tied(service, link, qso, record, matches.get(record))
+      const isOwnCopy = !record.claim && next.copy?.remoteId === record.remoteId
+      if (!service.abilities.bringsEdits || !isOwnCopy) return next
+      const moved = edited.has(qso.seq) && { sentHash: hashOf(service, qso), copy: copyOfRecord(record), former: withFormer(next.former, [keyOf(next.copy)]) }
+      return { ...next, ...moved, baseline: baselineOf(record.qso, true) }
+    }, stored))
+  }
+
+  /** A service may list one record twice, as when its pages overlap. */
+  function withoutRepeats (records) {
+    const ids = new Set()
+    return records.filter(({ remoteId }) => !remoteId || (!ids.has(remoteId) && ids.add(remoteId)))
+  }
+
+  async function insert (sql, records, moreToCome) {
+    if (records.length === 0) return
+    // While more is to come, a record that has any contact near it is still unsure, and so is not among these.
+    const doubted = moreToCome ? new Set() : await nearUntied(sql, records)
+    const qsos = records.map((record, index) => ({
+      ...record.qso,
+      myCall: record.qso.myCall || settings.get().myCall,
+      extraAdif: record.qso.extraAdif ?? {},
+      id: undefined,
+      source: 'download',
+      sourceId: account.kind,
+      heldReason: (record.claim && 'claim') || (doubted.has(index) && 'near') || null
+    }))
+    const seqs = await insertQsos(sql, qsos, change())
+
+    await saveLinks(sql, account.seq, records.map((record, index) => {
+      const qso = Object.assign(qsos[index], { seq: seqs[index] })
+      matcherOf(record).take(qso.seq, qso)
+      const link = tied(service, BLANK_LINK, qso, record, {})
+      return { qso, link: { ...link, status: record.claim ? 'idle' : 'sent', baseline: service.abilities.bringsEdits ? baselineOf(record.qso, true) : undefined } }
+    }))
+    tally.added += qsos.length
+    tally.held += qsos.filter(({ heldReason }) => heldReason).length
+  }
+
+  /** The positions of the records that may be a contact of ours with another time. */
+  async function nearUntied (sql, records) {
+    const near = await nearContacts(sql, records.map(({ qso }) => qso))
+    const links = await linksOfAccount(sql, account.seq, near.map(({ seq }) => seq))
+    const isTied = row => matchers.own.isTaken(row.seq, row) || (links.get(row.seq)?.copy && links.get(row.seq).copy.basis !== 'assumed')
+    return new Set(near.filter(row => !isTied(row)).map(({ position }) => position))
+  }
+
+  return { merge }
+}

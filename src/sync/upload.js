@@ -1,0 +1,87 @@
+// Sync TO: finds what is due, and sends it batch by batch.
+
+import { readOnlyAccess } from '../extensions/serviceFault'
+import { seqsWithStatus } from '../logbook/linkStore'
+import { stopIfCancelled } from '../tools/problem'
+import { keyOf } from '../tools/qsoKey'
+
+import { DUE } from './assess'
+import { changeLinks } from './ledger'
+import { sendableStatuses } from './questions'
+import { recover, sentAsOf } from './recovery'
+import { sendDeletions } from './removal'
+import { sendBatch } from './sendBatch'
+import { hashOf } from './sentHash'
+import { sameIdentity } from './serviceData'
+import { testAccount } from './testing'
+
+export async function upload (run) {
+  const { ledger, tally } = run
+  Object.assign(tally, { sent: 0, duplicates: 0, removed: 0, refused: 0, waiting: 0, failed: 0 })
+  await wakeWaiting(run)
+
+  if (await ledger.count(run.view, [...await sendableStatuses(run), 'deleting']) > 0) {
+    if (run.view.service.refreshesBeforeSync) await testAccount(run)
+    if (run.view.account.accessLevel === 'readOnly') throw readOnlyAccess()
+    // Deleting can hand a record to a twin, and sending can leave an old copy behind, so each may give the other more to do.
+    const tried = new Set()
+    do {
+      await sendDeletions(run)
+    } while (await sendDue(run, tried))
+  }
+  return tally.failed > 0 ? { fault: { type: 'outage', message: { key: 'sync.fault.unclear' } } } : undefined
+}
+
+/** Contacts that the service itself put off get another try with each upload. */
+async function wakeWaiting ({ ledger, view, session, db }) {
+  if (!view.account.hasPutOff) return
+  await ledger.changeEvery(view, { statuses: ['waiting'] }, link => ({ ...link, restingHash: undefined }))
+  await db.transaction(sql => session.store(sql, { hasPutOff: undefined }))
+}
+
+/** One pass over what is due. `tried` holds the versions already sent in this run. Resolves to whether it sent any. */
+async function sendDue (run, tried) {
+  const { db, ledger, view: { account, service } } = run
+  await ledger.follow()
+  const statuses = await sendableStatuses(run)
+  const triedBefore = tried.size
+  const doneSoFar = () => run.tally.sent + run.tally.refused + run.tally.waiting + run.tally.failed
+  run.report({ total: doneSoFar() + await ledger.count(run.view, statuses) })
+  run.onServiceProgress = done => run.report({ done: doneSoFar() + done })
+
+  for (let after = 0; ;) {
+    stopIfCancelled(run.signal)
+    const seqs = await seqsWithStatus(db.sql, account.seq, { statuses, after, limit: service.batchSize })
+    if (seqs.length === 0) return tried.size > triedBefore
+    after = seqs[seqs.length - 1]
+
+    const due = (await db.transaction(sql => changeLinks(sql, run.view, seqs))).filter(({ link }) => statuses.includes(link.status))
+    const attempts = await attemptsFor(run, withoutTwins(service, due.filter(({ qso }) => !tried.has(`${qso.seq} ${qso.revision}`))), tried)
+    if (attempts.length > 0) await sendBatch(run, attempts)
+    run.report({ done: doneSoFar() })
+    await run.clock.breathe()
+  }
+}
+
+/** Some services store twins that come in one request, and refuse them in two. The second waits for the next pass. */
+function withoutTwins (service, entries) {
+  const keysByMinute = new Map()
+  return entries.filter(({ qso }) => {
+    const minute = qso.qsoDateTimeUtc.slice(0, 16)
+    const earlier = keysByMinute.get(minute) ?? []
+    if (earlier.some(key => sameIdentity(service, key, keyOf(qso)))) return false
+    return keysByMinute.set(minute, [...earlier, keyOf(qso)])
+  })
+}
+
+async function attemptsFor (run, entries, tried) {
+  const attempts = []
+  for (const entry of entries) {
+    tried.add(`${entry.qso.seq} ${entry.qso.revision}`)
+    const { qso, link } = await recover(run, entry)
+    if (!DUE.includes(link.status)) continue
+    const hash = hashOf(run.view.service, qso)
+    attempts.push({ qso, key: keyOf(qso), hash, sentAs: await sentAsOf(run, qso, link, hash), wasInFlight: link.inFlight.some(other => other.hash === hash) })
+  }
+  return attempts
+}
