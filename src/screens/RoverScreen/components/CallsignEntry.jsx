@@ -3,6 +3,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, useWindowDimensions } from 'react-native'
+import { useTheme } from 'react-native-paper'
 
 import { inWords } from '../../../i18n'
 import { useStyles } from '../../../styles/useStyles'
@@ -13,8 +14,7 @@ import { useDictation } from '../useDictation'
 
 import { BigButton } from './BigButton'
 
-// The input's margins take about this many characters' width, and a character is 0.6 of the font size wide.
-const MARGIN_CHARACTERS = 3
+// As a share of the font size.
 const CHARACTER_WIDTH = 0.6
 const LARGEST_FONT = 56
 
@@ -24,7 +24,9 @@ export function CallsignEntry ({ input, value, onChange, onDictate, ...props }) 
   const styles = useStyles(stylesFor)
   const { phase, call, message, toggle } = useDictation(onChange)
   const { width } = useWindowDimensions()
-  const fittingSize = Math.min(LARGEST_FONT, width / (((value?.length ?? 0) + MARGIN_CHARACTERS) * CHARACTER_WIDTH))
+  const { space } = useTheme()
+  // The whole callsign must show between the page's margins and the input's own, or it cannot be checked.
+  const fittingSize = Math.min(LARGEST_FONT, (width - space(9)) / ((value?.length ?? 0) * CHARACTER_WIDTH))
   const isListening = phase === 'listening'
   // What was heard stops mattering once its callsign is saved or corrected.
   const isNews = message && (!call || call === value)
