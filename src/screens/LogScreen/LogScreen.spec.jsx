@@ -19,6 +19,19 @@ const listedCalls = () => screen.queryAllByLabelText(/\d UTC/).map(({ props }) =
 const expectListed = calls => waitFor(() => expect(listedCalls()).toEqual(calls))
 const ownGrids = async logbook => Object.fromEntries((await logbook.page({})).map(({ call, myGrid }) => [call, myGrid]))
 
+it('acceptance check 1: on a fresh install, K1AB on 14.074 in FT8 is listed as 1 contact on 20m', async () => {
+  await renderApp({ settings: { welcomed: false, myCall: '', myGrid: '' } })
+  await press('Skip')
+  await press('Add')
+  await type('Callsign', 'K1AB')
+  await type('Frequency', '14.074')
+  await type('Mode', 'FT8')
+  await press('Save')
+
+  expect(await row('K1AB')).toHaveTextContent(/20m.*FT8/)
+  expect(await screen.findByText('1 contact')).toBeTruthy()
+})
+
 it('lists contacts under their UTC day, with confirmations, and shows a new one at once', async () => {
   const { station } = await renderLog()
   expect(await screen.findByLabelText('K1AB, 20m, FT8, 11:00 UTC, confirmed by LoTW')).toBeTruthy()
