@@ -4,6 +4,9 @@ import { fileURLToPath } from 'node:url'
 
 import { build } from 'vite'
 
+// Under jest's own value Vite would compile JSX for development, which the production React lacks.
+process.env.NODE_ENV = 'production'
+
 export const ROOT = fileURLToPath(new URL('..', import.meta.url))
 
 const WEB_EXTENSIONS = ['.web.jsx', '.web.js', '.mjs', '.js', '.jsx', '.json']
