@@ -44,7 +44,7 @@ it('acceptance check 1: on a fresh install, K1AB on 14.074 in FT8 is listed as 1
 })
 
 it('scrolls through a log far longer than it holds, down and back up, without skipping a contact', async () => {
-  const { page, calls } = await openLogOf(500)
+  const { page, calls } = await openLogOf(700)
 
   expect(await scrollUntil(page, calls.at(-1), 300)).toEqual(calls)
   expect(await scrollUntil(page, calls[0], -300)).toEqual([...calls].reverse())
@@ -54,13 +54,13 @@ it('returns to the newest contact for a save, and on a tap of the Log tab', asyn
   const preview = await openLogOf(400)
   const { page, press } = preview
 
-  await scrollUntil(page, 'N300X', 500)
+  await scrollUntil(page, 'N350X', 500)
   await press('New QSO')
   await logK1ab(preview)
   await logRow(page, 'K1AB').waitFor()
   expect((await scrollLog(page)).slice(0, 2)).toEqual(['K1AB', 'N0X'])
 
-  await scrollUntil(page, 'N300X', 500)
+  await scrollUntil(page, 'N350X', 500)
   await press('Log', 'tab')
   await logRow(page, 'K1AB').waitFor()
   expect((await scrollLog(page))[0]).toBe('K1AB')
@@ -68,7 +68,7 @@ it('returns to the newest contact for a save, and on a tap of the Log tab', asyn
 
 it('keeps its place while a contact is opened and deleted', async () => {
   const { page, press } = await openLogOf(400)
-  await scrollUntil(page, 'N250X', 500)
+  await scrollUntil(page, 'N330X', 500)
   const [first, second, third, fourth] = await scrollLog(page)
 
   await logRow(page, third).click()

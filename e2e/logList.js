@@ -4,18 +4,21 @@ const ROWS = '[role=button][aria-label*=" UTC"]'
 
 /** Scrolls by so many pixels, and resolves to the callsigns then on screen, from the top down. */
 export function scrollLog (page, pixels = 0) {
-  return page.evaluate(async ([selector, by]) => {
+  // This runs in the page, so it avoids await and array patterns, which jest would rewrite with helpers that the page lacks.
+  return page.evaluate(({ selector, by }) => {
     let list = document.querySelector(selector)
     while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement
     list.scrollTop += by
-    for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame)
 
-    const { top, bottom } = list.getBoundingClientRect()
-    return Array.from(list.querySelectorAll(selector), row => ({ call: row.ariaLabel.split(',')[0], y: row.getBoundingClientRect().top }))
-      .filter(({ y }) => y >= top && y < bottom)
-      .sort((one, other) => one.y - other.y)
-      .map(({ call }) => call)
-  }, [ROWS, pixels])
+    const nextFrame = () => new Promise(requestAnimationFrame)
+    return nextFrame().then(nextFrame).then(() => {
+      const { top, bottom } = list.getBoundingClientRect()
+      return Array.from(list.querySelectorAll(selector), row => ({ call: row.ariaLabel.split(',')[0], y: row.getBoundingClientRect().top }))
+        .filter(({ y }) => y >= top && y < bottom)
+        .sort((one, other) => one.y - other.y)
+        .map(({ call }) => call)
+    })
+  }, { selector: ROWS, by: pixels })
 }
 
 export const logRow = (page, call = '') => page.locator(call ? `${ROWS}[aria-label^="${call},"]` : ROWS).first()

@@ -12,6 +12,8 @@
       #practice { padding: 2px; font: 12px Roboto-Medium; text-align: center; color: #2b1400; background: #f79433; }
       #practice:empty { display: none; }
       #app { display: flex; flex: 1; min-height: 0; }
+      /* A covered screen keeps its size, as on a phone, or its list would measure nothing and lose its place. */
+      #app [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
     </style>
   </head>
   <body>

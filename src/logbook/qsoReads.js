@@ -40,11 +40,11 @@ export async function qsoPage (sql, selection, { after, limit = 50, oldestFirst 
   return rows.map(qsoOfRow)
 }
 
-/** Up to `reach` contacts on each side of `anchor`, which is a place in the log as `after` is. With no anchor, the newest. */
-export async function qsosAround (sql, selection, { anchor, reach }) {
-  const newer = anchor ? await qsoPage(sql, selection, { after: anchor, limit: reach, oldestFirst: true }) : []
-  const older = await qsoPage(sql, selection, { after: anchor && { ...anchor, seq: anchor.seq + 1 }, limit: reach })
-  return { qsos: [...newer.reverse(), ...older], hasNewer: newer.length === reach, hasOlder: older.length === reach }
+/** Up to `newer` contacts above `anchor`, a place in the log as `after` is, and `older` from it on. With no anchor, the newest. */
+export async function qsosAround (sql, selection, { anchor, newer, older }) {
+  const above = anchor ? await qsoPage(sql, selection, { after: anchor, limit: newer, oldestFirst: true }) : []
+  const below = await qsoPage(sql, selection, { after: anchor && { ...anchor, seq: anchor.seq + 1 }, limit: older })
+  return { qsos: [...above.reverse(), ...below], hasNewer: above.length === newer, hasOlder: below.length === older }
 }
 
 export async function countQsos (sql, selection) {

@@ -79,7 +79,7 @@ it('keeps the count and the filters\' choices true through edits, deletes and re
 it('reads the contacts on both sides of a place, within one second too', async () => {
   const { logbook, added } = await logOf(...['A1', 'B1', 'C1', 'D1', 'E1', 'F1'].map(call => ({ call })))
   async function around (anchor) {
-    const { qsos, hasNewer, hasOlder } = await logbook.around({}, { anchor, reach: 2 })
+    const { qsos, hasNewer, hasOlder } = await logbook.around({}, { anchor, newer: 2, older: 2 })
     return [hasNewer, qsos.map(({ call }) => call).join(' '), hasOlder]
   }
 
