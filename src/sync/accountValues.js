@@ -10,11 +10,13 @@ export function cleanValues ({ accountFields = [] }, typed) {
   }))
 }
 
+const mayBeEmpty = (optional, values) => typeof optional === 'function' ? optional(values) : optional
+
 /** A message for each bad field, by key. A choice is not asked for until Test has found what there is to choose. */
 export function problemsIn (service, typed) {
   const values = cleanValues(service, typed)
   const problemOf = ({ key, kind, optional, check }) => {
-    if (!values[key]) return optional || kind === 'switch' || kind === 'choice' ? undefined : { key: 'common.required' }
+    if (!values[key]) return mayBeEmpty(optional, values) || kind === 'switch' || kind === 'choice' ? undefined : { key: 'common.required' }
     return kind === 'callsign' && !isCallsign(values[key]) ? { key: 'common.badCallsign' } : check?.(values[key], values)
   }
   return Object.fromEntries((service.accountFields ?? []).map(field => [field.key, problemOf(field)]).filter(([, problem]) => problem))
@@ -31,5 +33,5 @@ export async function valuesOf (secrets, account) {
 
 /** True after a restore on a new phone, since backups hold no secrets. */
 export function lacksSecrets (service, values) {
-  return service.accountFields.some(({ key, secret, optional }) => secret && !optional && !values[key])
+  return service.accountFields.some(({ key, secret, optional }) => secret && !mayBeEmpty(optional, values) && !values[key])
 }

@@ -8,6 +8,7 @@ import { lastSeq } from '../logbook/qsoWrites'
 import { Problem } from '../tools/problem'
 
 import { cleanValues, problemsIn, splitValues, valuesOf } from './accountValues'
+import { callsAfterReport } from './routing'
 import { serviceFor } from './serviceData'
 
 // What belongs to one remote logbook, and is forgotten when the account is pointed at another.
@@ -37,7 +38,8 @@ export function createAccounts ({ db, secrets, services, ledger, runs }) {
     const { config, secret } = splitValues(service, cleaned)
     const hasSecrets = Object.values(secret).some(Boolean)
     await (hasSecrets ? secrets.set(account.credentialRef, JSON.stringify(secret)) : secrets.remove(account.credentialRef))
-    return { config, hasSecrets, filled: Object.keys(cleaned).filter(key => cleaned[key]), variant: service.variantOf?.(cleaned) }
+    const filled = Object.keys(cleaned).filter(key => cleaned[key])
+    return { config, hasSecrets, filled, variant: service.variantOf?.(cleaned), ...callsAfterReport(account, service.callsOf?.(cleaned)) }
   }
 
   /** `options` may hold `calls`, `forwardsTo`, `memory` and `autoSync`. */
@@ -74,14 +76,15 @@ export function createAccounts ({ db, secrets, services, ledger, runs }) {
   const update = (id, { values: typed, sameLogbook = true, ...options }) => runs.interrupt(id, async () => {
     const account = await get(id)
     const before = await values(id)
-    const stored = typed && await storeValues(account, typed)
+    const stored = typed && await storeValues({ ...account, ...options }, typed)
     const after = await valuesOf(secrets, { ...account, ...stored })
     const retyped = Object.keys({ ...before, ...after }).some(key => before[key] !== after[key])
+    const resetsMemory = serviceFor(services, account).accountFields.some(field => field.resetsMemory && before[field.key] !== after[field.key])
 
     await ledger.changeAccounts(async sql => {
       if (!sameLogbook) await deleteLinksOfAccount(sql, account.seq)
       const forgotten = !sameLogbook && { ...UNTOUCHED_LOGBOOK, logbookId: uuid.v4(), memory: {}, marksAfterSeq: await lastSeq(sql) }
-      await changeAccount(sql, id, { ...(retyped && UNTRIED), ...forgotten, ...stored, ...options })
+      await changeAccount(sql, id, { ...(retyped && UNTRIED), ...(resetsMemory && { memory: {} }), ...forgotten, ...options, ...stored })
     }, (retyped || !sameLogbook || options.memory) && id)
     return get(id)
   })

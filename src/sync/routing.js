@@ -1,5 +1,7 @@
 // Which contacts an account should get: by own callsign, and in one direction only where a service forwards.
 
+import { distinct } from '../tools/lists'
+
 export const ROUTE = { direct: 'direct', none: 'none', sibling: 'sibling', unserved: 'unserved', forwarded: 'forwarded' }
 
 /** An account with no callsigns of its own serves those that no other account of its service lists. */
@@ -7,6 +9,15 @@ function serves (account, accounts, myCall) {
   return account.calls.length > 0
     ? account.calls.includes(myCall)
     : !accounts.some(({ kind, calls }) => kind === account.kind && calls.includes(myCall))
+}
+
+/** The account's callsigns follow those that its service reports, and keep what the operator added or took away. */
+export function callsAfterReport ({ calls, reportedCalls }, reported) {
+  if (!reported?.length) return undefined
+  const before = reportedCalls ?? (calls.length > 0 ? reported : [])
+  const kept = calls.filter(call => reported.includes(call) || !before.includes(call))
+  const followed = distinct([...kept, ...reported.filter(call => !before.includes(call))])
+  return { reportedCalls: reported, calls: followed.length > 0 ? followed : reported }
 }
 
 const cameFromFarEnd = (account, qso) => qso.source === 'download' && account.forwardsTo.includes(qso.sourceId)

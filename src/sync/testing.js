@@ -4,6 +4,7 @@ import { messageOf } from '../tools/problem'
 import { utcText } from '../tools/time'
 
 import { cleanValues } from './accountValues'
+import { callsAfterReport } from './routing'
 import { serviceFor } from './serviceData'
 import { openSession } from './session'
 
@@ -17,7 +18,7 @@ export async function testAccount (run) {
     accessLevel: found.access,
     lastTest: { at: utcText(clock.now()), access: found.access, message },
     config: { ...account.config, ...Object.fromEntries(learned) },
-    ...(found.calls && account.calls.length === 0 && { calls: found.calls }),
+    ...callsAfterReport(account, found.calls),
     ...(found.forwardsTo && { forwardsTo: found.forwardsTo })
   }
   const checksDiffer = learned.length > 0 || (service.checker && JSON.stringify(session.memory) !== JSON.stringify(account.memory))
