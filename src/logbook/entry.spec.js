@@ -2,6 +2,8 @@ import { contact, openTestApp } from '../mocks/testStation'
 import { HOUR } from '../tools/time'
 
 import { cacheCallsigns } from './callsignCache'
+import { insertQsos } from './qsoWrites'
+import { CHUNK } from './workedCountries'
 
 describe('what carries over', () => {
   const activation = contact({ myGrid: 'FN54', myPotaRef: 'US-0001', potaRef: 'US-0002', contestId: 'ARRL-FIELD-DAY', stx: 41, srx: 7, name: 'Al' })
@@ -96,8 +98,8 @@ describe('new countries and bands', () => {
   })
 
   it('cover a log that takes several chunks', async () => {
-    const { station: { entry, logbook } } = await openTestApp()
-    for (let count = 0; count < 450; count++) await logbook.add(contact())
+    const { station: { entry, logbook }, device } = await openTestApp()
+    await insertQsos(device.driver.execute, Array.from({ length: 2 * CHUNK }, () => contact()), { cause: 'import', at: '2026' })
     await logbook.add(contact({ call: 'JA1ABC' }))
 
     expect(await entry.noveltyOf({ call: 'JA1XYZ', band: '20m' })).toBeUndefined()

@@ -5,7 +5,7 @@ import { createQueue } from '../tools/queue'
 
 import { insertRows } from './statements'
 
-const CHUNK = 200
+export const CHUNK = 1000
 const COLUMNS = ['seq', 'revision', 'dxcc', 'band']
 const REPLACE = 'ON CONFLICT (seq) DO UPDATE SET revision = excluded.revision, dxcc = excluded.dxcc, band = excluded.band'
 

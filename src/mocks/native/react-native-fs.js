@@ -11,6 +11,11 @@ afterAll(() => rmSync(root, { recursive: true }))
 export default {
   CachesDirectoryPath: root,
   mkdir: path => fs.mkdir(path, { recursive: true }),
+  exists: path => fs.access(path).then(() => true, () => false),
+  readDir: async path => Promise.all((await fs.readdir(path)).map(async name => {
+    const { size, mtime } = await fs.stat(join(path, name))
+    return { name, size, mtime }
+  })),
   stat: fs.stat,
   unlink: path => fs.rm(path, { recursive: true }),
   writeFile: (path, text, encoding = 'utf8') => fs.writeFile(path, text, encoding),
