@@ -55,7 +55,7 @@ it('types digits at the cursor, and keeps a half-typed contact when the page is 
   await page.keyboard.press('ArrowLeft')
   await press('1')
   await page.keyboard.type('a')
-  await page.getByText(/United States/).waitFor()
+  await page.getByText('New country').waitFor()
 
   await page.reload()
   await press('Add')

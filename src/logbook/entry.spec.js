@@ -99,7 +99,8 @@ describe('new countries and bands', () => {
 
   it('cover a log that takes several chunks', async () => {
     const { station: { entry, logbook }, device } = await openTestApp()
-    await insertQsos(device.driver.execute, Array.from({ length: 2 * CHUNK }, () => contact()), { cause: 'import', at: '2026' })
+    const sql = (text, params = []) => device.driver.execute(text, params)
+    await insertQsos(sql, Array.from({ length: 2 * CHUNK }, () => contact()), { cause: 'import', at: '2026' })
     await logbook.add(contact({ call: 'JA1ABC' }))
 
     expect(await entry.noveltyOf({ call: 'JA1XYZ', band: '20m' })).toBeUndefined()

@@ -2,7 +2,8 @@
 
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Pressable, View } from 'react-native'
+import { Keyboard, View } from 'react-native'
+import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { useStyles } from '../../../styles/useStyles'
 import { ChoiceDialog } from '../../../ui/ChoiceDialog'
@@ -14,6 +15,7 @@ import { useWidth } from './Input'
 export function ChoiceInput ({ name, value, choices, characters = 12, onChoose }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
+  const { colors, iconSize } = useTheme()
   const width = useWidth(characters)
   const [choosing, setChoosing] = useState(false)
   const label = t(`entry.inputs.${name}`)
@@ -25,20 +27,20 @@ export function ChoiceInput ({ name, value, choices, characters = 12, onChoose }
   }
 
   return (
-    <>
-      <Pressable role='button' aria-label={`${label}, ${shown || t('entry.none')}`} style={({ pressed }) => [width, pressed && styles.pressed]} onPress={open}>
-        <Face label={label} value={shown} />
-      </Pressable>
+    <View style={width}>
+      <Face label={label} value={shown} />
+      <TouchableRipple role='button' aria-label={`${label}, ${shown || t('entry.none')}`} style={styles.cover} onPress={open}>
+        <Icon source='menu-down' size={iconSize} color={colors.onSurfaceVariant} />
+      </TouchableRipple>
       {choosing && <ChoiceDialog title={label} choices={choices} chosen={value} onChoose={onChoose} onDismiss={() => setChoosing(false)} />}
-    </>
+    </View>
   )
 }
 
 const Face = memo(function Face (props) {
-  return <View aria-hidden style={useStyles(stylesFor).face}><Field editable={false} tabIndex={-1} {...props} /></View>
+  return <View aria-hidden><Field editable={false} tabIndex={-1} {...props} /></View>
 })
 
 const stylesFor = () => ({
-  face: { pointerEvents: 'none' },
-  pressed: { opacity: 0.6 }
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'flex-end', justifyContent: 'center' }
 })

@@ -23,8 +23,8 @@ export function DialInputs ({ storedBand }) {
 
   return (
     <InputRow>
-      <Input name='freqMHz' kind='decimal' characters={9} placeholder='MHz' hint={wasConverted ? t('entry.readAs', { frequency: megahertz(freqMHz) }) : undefined} />
-      <ChoiceInput name='band' value={band} choices={BAND_CHOICES} characters={5} onChoose={chooseBand} />
+      <Input name='freqMHz' kind='decimal' characters={8} placeholder='MHz' hint={wasConverted ? t('entry.readAs', { frequency: megahertz(freqMHz) }) : undefined} />
+      <ChoiceInput name='band' value={band} choices={BAND_CHOICES} characters={7} onChoose={chooseBand} />
       <Input name='mode' kind='code' characters={6} selectTextOnFocus />
     </InputRow>
   )
