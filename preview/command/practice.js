@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
+import { inWords } from '../../src/i18n'
 import { simulatedBluetooth } from '../../src/mocks/field/bluetooth'
 import { ic705 } from '../../src/mocks/field/radios'
 import { startNetwork } from '../../src/mocks/network'
@@ -13,7 +14,15 @@ import { openApp } from '../../src/store/openApp'
 import { DAY } from '../../src/tools/time'
 import { openNodeDevice } from '../device'
 
-/** Resolves to a function that opens the practice device. */
+function hintsFor (simulators, services) {
+  const hintOf = ({ kind, values }) => {
+    const fields = Object.entries(values).map(([key, value]) => `${inWords({ key: `services.${kind}.fields.${key}.label` })}: ${value}`)
+    return `  ${services.find(service => service.kind === kind).name.padEnd(20)}${fields.join('    ')}`
+  }
+  return ['To add a simulated service, type these into its account form:', ...simulators.filter(({ kind, values }) => kind && values).map(hintOf)]
+}
+
+/** Resolves to `{ openDevice, hints }`: a function that opens the practice device, and lines for the newcomer. */
 export async function startPractice () {
   const folder = mkdtempSync(join(tmpdir(), 'ham-logbook-practice-'))
   process.on('exit', () => rmSync(folder, { recursive: true }))
@@ -28,5 +37,5 @@ export async function startPractice () {
   for (const contact of sampleContacts({ count: 150, until: Date.now(), spanMs: 400 * DAY })) await station.logbook.add(contact)
   for (const simulator of simulators) await simulator.setUp?.(station)
   await close()
-  return openDevice
+  return { openDevice, hints: hintsFor(simulators, station.sync.services) }
 }

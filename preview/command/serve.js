@@ -6,7 +6,7 @@ import { startHost } from '../host/server'
 
 export async function serve ({ data, port, practice, pageFolder }) {
   const openOwnDevice = () => ({ ...openNodeDevice(data), udp: createUdp({ onLocalNetwork: true }) })
-  const openDevice = practice ? await (await import('./practice')).startPractice() : openOwnDevice
+  const { openDevice = openOwnDevice, hints = [] } = practice ? await (await import('./practice')).startPractice() : {}
   const address = await startHost({ port: Number(port), pageFolder, openDevice, isPractice: Boolean(practice) })
-  console.log(`Ham Logbook${practice ? ' (practice)' : ''} is at ${address}`)
+  console.log([`Ham Logbook${practice ? ' (practice)' : ''} is at ${address}`, ...hints].join('\n'))
 }

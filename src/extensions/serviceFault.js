@@ -16,7 +16,7 @@ export const serviceSaid = text => ({ key: 'sync.serviceSaid', values: { text } 
 /** No reply, an outage or a reply that cannot be read. The service may have acted on the request. */
 export const outage = (message = { key: 'sync.fault.outage' }) => new ServiceFault('outage', message)
 
-export const rateLimited = retryAfterMs => new ServiceFault('rateLimit', { key: 'sync.fault.rateLimit' }, retryAfterMs)
+export const rateLimited = (retryAfterMs, message = { key: 'sync.fault.rateLimit' }) => new ServiceFault('rateLimit', message, retryAfterMs)
 
 export const badCredentials = (message = { key: 'sync.fault.credentials' }) => new ServiceFault('credentials', message)
 

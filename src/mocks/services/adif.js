@@ -5,14 +5,14 @@ const UNITS = {
   bytes: { split: text => Buffer.from(text), join: units => units.toString() }
 }
 
-function fieldsIn (text, { unit, hashStartsRemark }) {
+function fieldsIn (text, { unit = 'codePoints', hashStartsRemark, keepsCutValues }) {
   const { split, join } = UNITS[unit]
   const tag = /<(\w+):(\d+)(?::\w)?>/g
   const fields = {}
   for (let found = tag.exec(text); found; found = tag.exec(text)) {
     const length = Number(found[2])
     const units = split(text.slice(tag.lastIndex, tag.lastIndex + 2 * length))
-    if (units.length < length) break
+    if (units.length < length && !keepsCutValues) break
     const value = join(units.slice(0, length))
     if (value) fields[found[1].toUpperCase()] = value
     tag.lastIndex += value.length
@@ -22,9 +22,9 @@ function fieldsIn (text, { unit, hashStartsRemark }) {
 }
 
 /** Cuts the text at every <EOR> first, even inside a value, as the PHP servers do. */
-export function parseRecords (text, { unit = 'codePoints', hashStartsRemark } = {}) {
+export function parseRecords (text, quirks = {}) {
   const body = text.split(/<eoh>/i).at(-1)
-  return body.split(/<eor>/i).slice(0, -1).map(piece => fieldsIn(piece, { unit, hashStartsRemark }))
+  return body.split(/<eor>/i).slice(0, -1).map(piece => fieldsIn(piece, quirks))
 }
 
 export function printRecord (fields, { after = '', end = '<EOR>\n' } = {}) {

@@ -7,6 +7,7 @@ import { afterThisTest } from '../cleanUp'
 import { startNetwork } from '../network'
 
 import { fieldsNamed, parseRecords } from './adif'
+import { createCloudlog } from './cloudlog'
 import { STATION_PROFILES } from './selfHosted'
 import { createWavelog } from './wavelog'
 
@@ -40,4 +41,9 @@ async function replay (kind, simulator, skipped) {
 it('answers as Wavelog 2.0.5 did', async () => {
   // 11 and 12 are the web server's own doing, and 59 was recorded against another log.
   expect(await replay('wavelog', createWavelog({ stations }), [11, 12, 59])).toBe(58)
+})
+
+it('answers as Cloudlog 2.8.16 did', async () => {
+  // 50 to 52 are routes that the app has no use for, and 55 and 56 were recorded against another log.
+  expect(await replay('cloudlog', createCloudlog({ stations, asShipped: false }), [11, 12, 50, 51, 52, 55, 56])).toBe(49)
 })

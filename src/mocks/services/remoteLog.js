@@ -44,3 +44,13 @@ export function router (routes, otherwise = { status: 404, body: '<title>404 Pag
     return otherwise
   }
 }
+
+/** Returns a function that counts a request, and returns the seconds to wait if it is one too many. */
+export function createRateLimit (clock, most, periodMs) {
+  const times = []
+  return () => {
+    while (times[0] <= clock.now() - periodMs) times.shift()
+    if (times.length >= most) return Math.ceil((times[0] + periodMs - clock.now()) / 1000)
+    times.push(clock.now())
+  }
+}

@@ -3,7 +3,7 @@
 import { bandAt } from '../../tools/bands'
 import { splitMode } from '../../tools/modes'
 
-import { minuteKey, momentOf, parseRecords, printRecord } from './adif'
+import { minuteKey, momentOf, printRecord } from './adif'
 import { createRemoteLog } from './remoteLog'
 
 export const STATION_PROFILES = [
@@ -12,8 +12,6 @@ export const STATION_PROFILES = [
 ]
 
 export const failed = (status, reason) => ({ status, json: { status: 'failed', reason } })
-
-export const parseUpload = text => parseRecords(text, { hashStartsRemark: true })
 
 /** What the database's strict mode refuses, with an empty 500. */
 export const breaksDatabase = record => Number.isNaN(Date.parse(momentOf(record))) || Array.from(record.NAME ?? '').length > 128
@@ -34,6 +32,7 @@ export function rowOf (record, station) {
     ...Object.fromEntries(Object.entries(record).filter(([name]) => !/^(APP|MY)_/.test(name))),
     TIME_ON: record.TIME_ON.padEnd(6, '0'),
     BAND: record.BAND?.toLowerCase() ?? bandAt(Number(record.FREQ)) ?? '',
+    FREQ: record.FREQ && String(Number(record.FREQ)),
     MODE: mode,
     SUBMODE: submode ?? record.SUBMODE,
     STATION_CALLSIGN: station.call,

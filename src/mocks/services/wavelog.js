@@ -1,8 +1,9 @@
-// A simulated Wavelog. It answers as 2.0.5 does, or with `recent` as the releases that check rights and grids.
+// A simulated Wavelog. It answers as 2.0.5 does, or with `recent` as the releases that check rights and grids, and have the second API.
 
-import { momentOf } from './adif'
+import { momentOf, parseRecords } from './adif'
 import { router } from './remoteLog'
-import { breaksDatabase, createSelfHosted, exportOf, failed, parseUpload, qslDateComplaint, rowOf, STATION_PROFILES, summaryOf } from './selfHosted'
+import { breaksDatabase, createSelfHosted, exportOf, failed, qslDateComplaint, rowOf, STATION_PROFILES, summaryOf } from './selfHosted'
+import { v2Routes, WAVELOG_TOKENS } from './wavelogV2'
 
 export const WAVELOG_KEYS = { full: 'wlexamplerw0001', readOnly: 'wlexamplero0001' }
 
@@ -45,7 +46,7 @@ export function createWavelog ({ address = 'https://wavelog.example.org', statio
     })
     if (isDryRun) return reply(0, ['Dryrun works'])
 
-    const parsed = parseUpload(string)
+    const parsed = parseRecords(string, { hashStartsRemark: true })
     const firstEmpty = parsed.findIndex(record => Object.keys(record).length === 0)
     const records = parsed.slice(0, firstEmpty < 0 ? undefined : firstEmpty).filter(record => record.CALL)
     const result = importRecords(records, station, /german/.test(headers.cookie) || /^de/.test(headers['accept-language']))
@@ -77,7 +78,7 @@ export function createWavelog ({ address = 'https://wavelog.example.org', statio
   return {
     kind: 'wavelog',
     hosts: [new URL(address).host],
-    values: { address, key: WAVELOG_KEYS.full },
+    values: { address, key: recent ? WAVELOG_TOKENS.full : WAVELOG_KEYS.full },
     log,
     /** Logs a contact at the server, as its own web page would. */
     store: (record, stationId = stations[0].id) => log.add(rowOf(record, stationWithId(stationId))),
@@ -85,7 +86,8 @@ export function createWavelog ({ address = 'https://wavelog.example.org', statio
       ...routes,
       [/^POST \/index.php\/api\/version$/, () => ({ json: { status: 'ok', version: recent ? '3.1.0' : '2.0.5' } })],
       [/^POST \/index.php\/api\/qso((?:\/true)?)$/, withJson(upload)],
-      [/^POST \/index.php\/api\/get_contacts_adif$/, withJson(download)]
+      [/^POST \/index.php\/api\/get_contacts_adif$/, withJson(download)],
+      ...recent ? v2Routes({ log, stations, importRecords }) : []
     ])
   }
 }

@@ -9,7 +9,6 @@ const PRIVATE_NAME = /^[a-z][^.]*$|\.(local|localhost|lan|internal|home\.arpa)$/
 
 /** The base address of a pasted one: with a scheme and any sub-folder, but without the page or API path. */
 export function cleanAddress (text) {
-  if (!text) return text
   const [, scheme = 'https://', host, path] = text.match(/^([a-z]+:\/\/)?([^/?#]*)([^?#]*)/i)
   return (scheme + host).toLowerCase() + path.replace(/\/(index\.php|api|dashboard)(\/.*)?$/, '').replace(/\/+$/, '')
 }

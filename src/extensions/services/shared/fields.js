@@ -1,18 +1,10 @@
 // Account fields that several services have.
 
-import { cleanCallsign, isCallsign } from '../../../tools/callsigns'
-
 import { checkAddress, cleanAddress } from './address'
 
 export const addressField = { key: 'address', kind: 'address', identity: true, clean: cleanAddress, check: checkAddress }
 
-export const callsignField = {
-  key: 'callsign',
-  kind: 'callsign',
-  identity: true,
-  clean: cleanCallsign,
-  check: text => isCallsign(text) ? undefined : { key: 'common.badCallsign' }
-}
+export const callsignField = { key: 'callsign', kind: 'callsign', identity: true }
 
 export const passwordField = key => ({ key, kind: 'secret', secret: true })
 

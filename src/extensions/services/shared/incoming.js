@@ -1,8 +1,7 @@
 // What services send down, as records for the engine.
 
 import { qsoFromRecord } from '../../../tools/adif/qsoRecord'
-import { readAdi } from '../../../tools/adif/readAdi'
-import { chunked } from '../../../tools/lists'
+import { createAdiReader } from '../../../tools/adif/readAdi'
 import { outage } from '../../serviceFault'
 
 const PAGE_SIZE = 500
@@ -28,5 +27,6 @@ export function adifMoment (text) {
 /** Hands a whole ADI file to `onPage`. `convert (fields)` returns a list of records. A file that was cut off is an outage. */
 export async function deliverAdi (text, { convert = downloaded, onPage }) {
   if (!/<eo[rh]>[^<]*$/i.test(text.slice(-1000))) throw outage({ key: 'services.cutOff' })
-  for (const page of chunked(readAdi(text).records, PAGE_SIZE)) await onPage(page.flatMap(fields => convert(fields)))
+  const { read } = createAdiReader(text)
+  for (let page = read(PAGE_SIZE); page.length > 0; page = read(PAGE_SIZE)) await onPage(page.flatMap(fields => convert(fields)))
 }

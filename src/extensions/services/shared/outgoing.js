@@ -13,6 +13,9 @@ export function onlyFields (record, isWanted) {
   return Object.fromEntries(Object.entries(record).filter(([name, value]) => value && isWanted(name)))
 }
 
+/** Other programs' APP_ fields mean nothing to a service, and its own may hold ids from another logbook. */
+export const standardRecord = qso => onlyFields(recordFromQso(qso), name => !name.startsWith('APP_'))
+
 /**
  * ADI text with no header. Servers cut an upload at every <EOR> and <EOH> without minding lengths, and some read
  * the rest of a line after "#" as a remark. So those tags are disarmed inside values, and each field has its own line.
@@ -31,7 +34,7 @@ export async function inAscii (records) {
 
 /** ADIF's fields under lower-case names, as the JSON interfaces take them. */
 export function jsonRecord (qso) {
-  return Object.fromEntries(Object.entries(recordFromQso(qso)).map(([name, value]) => [name.toLowerCase(), value]))
+  return Object.fromEntries(Object.entries(standardRecord(qso)).map(([name, value]) => [name.toLowerCase(), value]))
 }
 
 /**

@@ -1,11 +1,10 @@
 // The first API, which Wavelog inherited from Cloudlog: the key's rights, the station profiles and uploads.
 
-import { recordFromQso } from '../../../tools/adif/qsoRecord'
 import { MINUTE } from '../../../tools/time'
 import { accountFault, badCredentials, outage, readOnlyAccess, serviceSaid } from '../../serviceFault'
 import { once } from '../shared/once'
 import { oneIsAtFault, unclear } from '../shared/outcomes'
-import { adiForUpload } from '../shared/outgoing'
+import { adiForUpload, standardRecord } from '../shared/outgoing'
 import { jsonIn, stopIfRateLimited } from '../shared/replies'
 
 import { complaintsIn, outcomesOfComplaints } from './importMessages'
@@ -69,7 +68,7 @@ export function v1Api (context) {
   })
 
   async function uploadTo (station, qsos) {
-    const json = { key, station_profile_id: station.id, type: 'adif', string: adiForUpload(qsos.map(qso => recordFromQso(qso))) }
+    const json = { key, station_profile_id: station.id, type: 'adif', string: adiForUpload(qsos.map(standardRecord)) }
     const { status, body } = await ask('api/qso', { json, timeoutMs: UPLOAD_TIMEOUT })
     if (['created', 'abort'].includes(body?.status)) return outcomesOf(qsos, body)
     if (/^station callsign/i.test(body?.reason)) return oneIsAtFault(qsos, serviceSaid(body.reason))
