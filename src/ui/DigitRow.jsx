@@ -14,7 +14,7 @@ export function DigitRow ({ onKey }) {
     <View style={styles.row}>
       {KEYS.map(key => (
         <TouchableRipple key={key} role='button' aria-label={key} tabIndex={-1} style={styles.key} onPress={() => onKey(key)}>
-          <Text variant='titleLarge' maxFontSizeMultiplier={1} style={styles.character}>{key}</Text>
+          <Text maxFontSizeMultiplier={1} style={styles.character}>{key}</Text>
         </TouchableRipple>
       ))}
     </View>
@@ -24,5 +24,6 @@ export function DigitRow ({ onKey }) {
 const stylesFor = ({ colors, touchSize, typefaces }) => ({
   row: { flexDirection: 'row', backgroundColor: colors.secondaryContainer },
   key: { flex: 1, minHeight: touchSize, alignItems: 'center', justifyContent: 'center' },
-  character: { fontFamily: typefaces.monoStrong, color: colors.onSecondaryContainer }
+  // Eleven keys must fit across the phone, so like the keyboard's own they do not follow the font scale.
+  character: { fontSize: touchSize * 0.45, fontFamily: typefaces.monoStrong, color: colors.onSecondaryContainer }
 })

@@ -62,7 +62,9 @@ export function Field ({ kind = 'text', prominent, label, value, onChange, error
         {...props}
       />
       {Boolean(note) && (
-        <HelperText type={error ? 'error' : 'info'} role={error ? 'alert' : undefined} style={!error && warning && styles.warning}>{note}</HelperText>
+        <HelperText type={error ? 'error' : 'info'} role={error ? 'alert' : undefined} style={[styles.note, !error && warning && styles.warning]}>
+          {note}
+        </HelperText>
       )}
     </View>
   )
@@ -74,5 +76,6 @@ const stylesFor = ({ colors, fonts, typefaces }) => ({
   prominent: { fontSize: fonts.titleLarge.fontSize },
   monoStrong: { fontFamily: typefaces.monoStrong, color: colors.primary },
   mono: { fontFamily: typefaces.mono },
+  note: fonts.bodySmall,
   warning: { color: colors.caution }
 })

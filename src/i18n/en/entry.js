@@ -4,6 +4,7 @@ export const entry = {
   newTitle: 'New QSO',
   editTitle: 'Edit QSO',
   saveAndNext: 'Save & next',
+  next: 'Next',
   clear: 'Clear this contact',
   inputs: {
     call: 'Callsign',

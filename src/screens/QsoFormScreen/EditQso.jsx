@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next'
 import { useStation } from '../../store/hooks'
 import { draftOf, hasTyping, textOf } from '../../tools/qsoDraft'
 import { readChanges } from '../../tools/qsoForm'
-import { Action } from '../../ui/Action'
 import { BarAction } from '../../ui/BarAction'
 import { usePrompts } from '../../ui/Prompts'
 import { useTask } from '../../ui/useTask'
@@ -15,6 +14,7 @@ import { useTrash } from '../components/useTrash'
 
 import { Panel } from './components/Panel'
 import { QsoForm } from './components/QsoForm'
+import { SaveButtons } from './components/SaveButtons'
 import { StationCard } from './components/StationCard'
 import { formOf } from './formContext'
 import { useDesk } from './useDesk'
@@ -55,7 +55,7 @@ export function EditQso ({ qso }) {
       original={original}
       actions={<BarAction icon='trash-can-outline' label={t('common.delete')} onPress={() => trash({ ids: [original.id] })} />}
       underCall={station.call ? <StationCard {...station} /> : <Panel />}
-      buttons={<Action mode='contained' icon='check' label={t('common.save')} loading={isSaving} onPress={save} />}
+      buttons={<SaveButtons isSaving={isSaving} onSave={save} />}
     />
   )
 }

@@ -16,6 +16,7 @@ import { useTask } from '../../ui/useTask'
 
 import { LastLogged } from './components/LastLogged'
 import { QsoForm } from './components/QsoForm'
+import { SaveButtons } from './components/SaveButtons'
 import { StationCard } from './components/StationCard'
 import { TuneAction } from './components/TuneAction'
 import { formOf } from './formContext'
@@ -102,12 +103,7 @@ export function NewQso ({ start }) {
       )}
       underDial={<TuneAction onTuned={followRadio} />}
       underTime={('date' in draft.typed || 'time' in draft.typed) && <Action icon='clock-outline' label={t('entry.useNow')} onPress={followClock} />}
-      buttons={(
-        <>
-          <Action mode='outlined' icon='keyboard-return' label={t('entry.saveAndNext')} onPress={saveAndNext} />
-          <Action mode='contained' icon='check' label={t('common.save')} loading={isSaving} onPress={save} />
-        </>
-      )}
+      buttons={<SaveButtons isSaving={isSaving} onSave={save} onSaveAndNext={saveAndNext} />}
     />
   )
 }

@@ -72,10 +72,10 @@ function WorkedBefore ({ count, last }) {
 }
 
 const stylesFor = ({ colors, space }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space(1.5) },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', gap: space(1.5) },
   portrait: { width: space(8), height: space(8), alignItems: 'center', justifyContent: 'center', borderRadius: space(1), backgroundColor: colors.surfaceVariant },
   flag: { fontSize: space(4.5) },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: space(20) },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space(1) },
   name: { flexShrink: 1 },
   novelty: { overflow: 'hidden', paddingHorizontal: space(0.75), paddingVertical: space(0.25), borderRadius: space(0.5), color: colors.onAccent, backgroundColor: colors.accent },
