@@ -58,6 +58,7 @@ export function createAutoSync ({ db, clock, services, overview, round }) {
 
   return {
     wake,
+    idle: () => inTurn(() => {}),
     setConditions ({ foreground, online }) {
       isAllowed = Boolean(foreground && online)
       return wake()
