@@ -77,7 +77,7 @@ function restoredLink (link, qso) {
     status: link.status === 'deleting' ? 'idle' : link.status,
     former: link.former.map(({ stale, ...copy }) => copy),
     inFlight: UNSENT.includes(link.status) ? [...link.inFlight, keyOf(qso)] : link.inFlight,
-    leftThere: qso.deletedAt ? true : undefined
+    leftThere: qso.deletedAt ?? undefined
   }
 }
 

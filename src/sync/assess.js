@@ -7,7 +7,7 @@ import { keyOf } from '../tools/qsoKey'
 import { seededLink } from './marks'
 import { ROUTE } from './routing'
 import { ANOTHER_VERSION, hashOf } from './sentHash'
-import { sameIdentity } from './serviceData'
+import { identityAgrees } from './serviceData'
 
 /** To be uploaded. A large backlog waits for the operator's answer; `error` is a contact whose last try failed. */
 export const DUE = ['pending', 'error', 'backlog']
@@ -35,8 +35,9 @@ function withHashedAttempts ({ service }, qso, link) {
 }
 
 function assessDeleted (view, qso, link) {
-  const leftThere = link.leftThere || !(DELIBERATE.includes(qso.changeCause) || link.status === 'deleting')
-  const assessed = { ...link, leftThere: leftThere || undefined, message: link.message?.isNote ? link.message : undefined }
+  // `leftThere` names the deletion that it was decided for, since the contact may have been restored and deleted again unseen.
+  const isLeftThere = link.leftThere === qso.deletedAt || !(DELIBERATE.includes(qso.changeCause) || link.status === 'deleting')
+  const assessed = { ...link, leftThere: isLeftThere ? qso.deletedAt : undefined, message: link.message?.isNote ? link.message : undefined }
   return { ...assessed, status: doomedCopies(view, qso, assessed).length > 0 ? 'deleting' : 'idle' }
 }
 
@@ -90,5 +91,6 @@ function isUnwanted ({ service, routeOf }, qso, link, copy) {
   // With no ids, nothing would tell the old record from the new one afterwards, so the old one goes first.
   const { needsIds, updatesInPlace } = service.abilities
   const goesNext = route === ROUTE.direct && link.status !== 'waiting' && !link.restingHash
-  return goesNext && !needsIds && !updatesInPlace && !sameIdentity(service, copy, keyOf(qso))
+  const hasMoved = copy.qsoDateTimeUtc !== qso.qsoDateTimeUtc || !identityAgrees(service, copy, keyOf(qso))
+  return goesNext && hasMoved && !needsIds && !updatesInPlace
 }

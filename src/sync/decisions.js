@@ -41,7 +41,7 @@ export function createDecisions ({ db, clock, logbook, ledger }) {
       const deletesAgreed = await ledger.count(view, ['deleting'])
       if (agreed) return db.write('sync', sql => changeAccount(sql, accountId, { deletesAgreed }))
       await ledger.changeEvery(view, { statuses: ['deleting'] }, (link, qso) => {
-        const kept = qso.deletedAt ? { ...link, leftThere: true } : link
+        const kept = qso.deletedAt ? { ...link, leftThere: qso.deletedAt } : link
         return doomedCopies(view, qso, kept).reduce((rest, copy) => released(rest, copy), kept)
       })
     },

@@ -50,3 +50,10 @@ export async function isHeldByAnother (sql, view, seq, copy) {
   const others = await othersNear(sql, view, seq, copy)
   return others.some(({ link }) => link && copiesOf(link).some(({ remoteId }) => remoteId && remoteId === copy.remoteId))
 }
+
+/** Whether another contact's upload, even a deleted contact's or one that got no reply, may have gone into this record. */
+export async function isWrittenByAnother (sql, view, seq, copy) {
+  const others = await othersNear(sql, view, seq, copy)
+  return others.some(({ link }) => link && copiesOf({ ...link, former: link.former.filter(({ stale }) => stale) })
+    .some(other => mayBeSameRecord(view.service, other, copy)))
+}

@@ -3,17 +3,14 @@
 import { BLANK_LINK, copiesOf, linksOfAccount, saveLinks, seqsWithRemoteIds } from '../logbook/linkStore'
 import { createMatcher, UNSURE } from '../logbook/matching'
 import { qsosBySeq } from '../logbook/qsoReads'
-import { insertQsos, updateQsos, withSeqs } from '../logbook/qsoWrites'
-import { gainedConfirmations } from '../tools/confirmations'
+import { insertQsos } from '../logbook/qsoWrites'
 import { groupedBy } from '../tools/lists'
-import { keyOf, secondsApart } from '../tools/qsoKey'
+import { secondsApart } from '../tools/qsoKey'
 
-import { changeLinksOf } from './ledger'
 import { NEAR_SECONDS, nearContacts } from './nearby'
-import { withFormer } from './outcomes'
-import { baselineOf, editsSince } from './remoteEdits'
-import { hashOf } from './sentHash'
-import { copyOfRecord, tied } from './ties'
+import { baselineOf } from './remoteEdits'
+import { tied } from './ties'
+import { updateMatched } from './updateMatched'
 
 export function createMerger ({ view, clock, settings, tally }) {
   const { account, service } = view
@@ -31,7 +28,7 @@ export function createMerger ({ view, clock, settings, tally }) {
       const found = await matcherOf(group[0]).match(sql, group.map(({ qso }) => qso), { moreToCome })
       group.forEach((record, index) => matches.set(record, found[index]))
     }
-    await update(sql, records.filter(record => matches.get(record)?.seq), matches)
+    tally.updated += await updateMatched(sql, view, records.map(record => ({ record, ...matches.get(record) })).filter(({ seq }) => seq), change())
     await insert(sql, withoutRepeats(records.filter(record => !matches.get(record))), moreToCome)
     return records.filter(record => matches.get(record) === UNSURE)
   }
@@ -50,42 +47,8 @@ export function createMerger ({ view, clock, settings, tally }) {
       const holders = holdersOf.get(record.remoteId)
         .sort((one, other) => one.rank - other.rank || secondsApart(one.copy, record.qso) - secondsApart(other.copy, record.qso))
       for (const { qso, copy } of holders) matchers.own.take(qso.seq, copy)
-      return [record, { seq: holders[0].qso.seq, byId: true, isSoleHolder: holders.filter(({ rank }) => rank === 0).length === 1 }]
+      return [record, { seq: holders[0].qso.seq, byId: true }]
     }))
-  }
-
-  async function update (sql, records, matches) {
-    if (records.length === 0) return
-    const recordsOf = groupedBy(records, record => matches.get(record).seq)
-    const qsos = await qsosBySeq(sql, Array.from(recordsOf.keys()))
-    const links = service.abilities.bringsEdits ? await linksOfAccount(sql, account.seq, Array.from(recordsOf.keys())) : new Map()
-    const edited = new Set()
-
-    for (const qso of qsos.filter(({ deletedAt }) => !deletedAt)) {
-      const fields = {}
-      for (const record of recordsOf.get(qso.seq)) {
-        const gained = gainedConfirmations({ ...qso, ...fields }, record.qso)
-        if (Object.keys(gained).length > 0) fields.extraAdif = { ...qso.extraAdif, ...fields.extraAdif, ...gained }
-        const link = links.get(qso.seq)
-        const mayEdit = link?.baseline && link.status === 'sent' && matches.get(record).isSoleHolder && link.copy?.remoteId === record.remoteId
-        const edits = mayEdit ? editsSince(link.baseline, record.qso) : {}
-        if (Object.keys(edits).length > 0) edited.add(qso.seq)
-        Object.assign(fields, edits)
-      }
-      if (Object.keys(fields).length === 0) continue
-      // A confirmation is no edit, so it must not make this version win against a backup's newer one.
-      await updateQsos(sql, withSeqs([qso.seq]), edited.has(qso.seq) ? fields : { ...fields, updatedAt: qso.updatedAt }, change())
-      Object.assign(qso, fields)
-      tally.updated++
-    }
-
-    await changeLinksOf(sql, view, qsos, (stored, qso) => recordsOf.get(qso.seq).reduce((link, record) => {
-      const next = tied(service, link, qso, record, matches.get(record))
-      const isOwnCopy = !record.claim && next.copy?.remoteId === record.remoteId
-      if (!service.abilities.bringsEdits || !isOwnCopy) return next
-      const moved = edited.has(qso.seq) && { sentHash: hashOf(service, qso), copy: copyOfRecord(record), former: withFormer(next.former, [keyOf(next.copy)]) }
-      return { ...next, ...moved, baseline: baselineOf(record.qso, true) }
-    }, stored))
   }
 
   /** A service may list one record twice, as when its pages overlap. */

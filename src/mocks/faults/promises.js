@@ -2,8 +2,10 @@
 
 const isNear = (one, other) => one.call === other.call && Math.abs(Date.parse(one.qsoDateTimeUtc) - Date.parse(other.qsoDateTimeUtc)) <= 60000
 
+const isSameContact = (one, other) => isNear(one, other) && one.band === other.band && one.mode === other.mode
+
 /** The other contacts that a service could, at some time, have taken for this one. */
-function twinsOf ({ contacts }, contact) {
+export function twinsOf ({ contacts }, contact) {
   return [...contacts.values()].filter(other => other !== contact && other.versions.some(one => contact.versions.some(two => isNear(one, two))))
 }
 
@@ -46,7 +48,7 @@ function checkAtService (world, { kind, abilities, alike, records }, name, conta
   const own = records.filter(({ qso }) => qso.name === name)
   const fail = what => world.broken.push(`${what}: ${kind} ${name}`)
 
-  if (contact.isLive && !records.some(({ qso }) => [current(contact), ...contact.alsoKnownAs ?? []].some(key => alike(qso, key)))) fail('missing at the service')
+  if (contact.isLive && !records.some(({ qso }) => [current(contact), ...contact.alsoKnownAs ?? []].some(key => alike(qso, key) || isSameContact(qso, key)))) fail('missing at the service')
   if (abilities.dropsDuplicates && records.some(one => records.some(other => one !== other && one.qso.name === name && alike(one.qso, other.qso)))) fail('stored twice')
   if (abilities.lookUp && own.some(one => own.some(other => one !== other && alike(one.qso, other.qso))) && !hasTwins) fail('stored twice')
   if (hasTwins || contact.mayLinger || contact.alsoKnownAs) return

@@ -3,6 +3,8 @@
 import { MINUTE, utcText } from '../../tools/time'
 import { contact } from '../testStation'
 
+import { twinsOf } from './promises'
+
 // Few enough that contacts keep landing in the same minute, and either side of one.
 const CALLS = ['K1AB', 'W2CD', 'N3EF', 'G4GH', 'F5IJ']
 const TIMES = ['11:00:05', '11:00:50', '11:01:10', '11:20:00', '13:00:00', '15:00:00'].map(time => `2026-06-10T${time}Z`)
@@ -28,6 +30,11 @@ const onOne = (selection, play) => async world => {
   if (!qso) return
   world.story.push(`  ${qso.name}`)
   await play(world, qso, world.contacts.get(qso.name))
+}
+
+async function isSentTo ({ station }, log, name) {
+  const qso = (await station.logbook.page({})).find(qso => qso.name === name && !qso.heldReason)
+  return qso && (await station.sync.statusOf(qso.id)).some(({ kind, status }) => kind === log.kind && status === 'sent')
 }
 
 async function syncOne ({ random, station: { sync } }) {
@@ -82,10 +89,31 @@ export const STEPS = {
       log?.store(invent(world, { call, band, mode, qsoDateTimeUtc: utcText(Date.parse(TIMES[3]) + (2 + world.contacts.size * 2) * MINUTE) }))
     })
   },
+  changedAtService: {
+    weight: 2,
+    async play (world) {
+      const log = world.logs.find(({ abilities }) => abilities.bringsEdits)
+      const record = log && world.random.pick(log.records)
+      const model = record && world.contacts.get(record.qso.name)
+      // Only where the outcome is not a matter of who came first: the contact is here, sent and unique.
+      if (!model?.isLive || twinsOf(world, model).length > 0 || model.alsoKnownAs || !await isSentTo(world, log, record.qso.name)) return
+
+      if (world.random.chance(0.5)) {
+        model.versions.push(log.overwrite(record, { ...record.qso, comment: `v${model.versions.length + 1}` }).qso)
+      } else {
+        log.drop(record)
+        Object.assign(model, { isLive: false, leftQuietly: true })
+      }
+      world.story.push(`  ${record.qso.name} ${model.isLive ? 'edited' : 'deleted'}`)
+      const { id } = (await world.station.sync.overview()).find(({ kind }) => kind === log.kind)
+      while ((await world.station.sync.download(id)).fault) world.clock.advance(MINUTE)
+    }
+  },
   review: {
     weight: 1,
     async play ({ station: { sync: { review } }, random, contacts, story }) {
-      for (const { held, near } of await review.list()) {
+      for (let first; ([first] = await review.list()).length > 0;) {
+        const { held, near } = first
         const decision = random.pick(['keep', 'discard', near ? 'merge' : 'keep'])
         story.push(`  ${decision} ${held.name} ${near?.name}`)
         await review[decision]([held.id])
