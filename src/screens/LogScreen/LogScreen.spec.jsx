@@ -141,6 +141,20 @@ it('deletes all that a filter finds, but for those unticked', async () => {
   expect(Object.keys(await ownGrids(station.logbook)).sort()).toEqual(['DL2XY', 'W4PRK'])
 })
 
+it('drops the selection when the filter changes, so that "all" never widens unseen', async () => {
+  await renderLog()
+  await press('Band')
+  await press('40m', 'radio')
+  await press('Select contacts')
+  await press('Select all')
+  await screen.findByText('1 selected')
+
+  await press('Clear filters')
+
+  await expectListed(['DL2XY', 'K1AB', 'W4PRK'])
+  expect(screen.queryByText(/selected/)).toBeNull()
+})
+
 it('restores one contact from the trash, and empties the rest after a question', async () => {
   const { station } = await renderLog(CONTACTS.map(fields => ({ ...fields, deletedAt: '2026-06-10T12:00:00Z' })))
   await press('Settings')

@@ -58,7 +58,8 @@ function Lines ({ qso, withDay }) {
       <View style={styles.line}>
         <Text variant='bodyMedium' style={styles.figures}>{utcClock(qso.qsoDateTimeUtc)}</Text>
         <Text variant='titleMedium' style={styles.call}>{qso.call}</Text>
-        <Text variant='bodyMedium' numberOfLines={1} style={styles.filler}>{joined([country?.flag, qso.name], '  ')}</Text>
+        <Text variant='bodyMedium'>{country?.flag}</Text>
+        <Text variant='bodyMedium' numberOfLines={1} style={styles.name}>{qso.name}</Text>
         <Text variant='labelLarge'>{qso.band}</Text>
         <Text variant='labelLarge' style={styles.mode}>{modeLabel(qso)}</Text>
       </View>
@@ -106,7 +107,7 @@ const stylesFor = ({ colors, space, touchSize, typefaces, fonts, fontScale }) =>
   secondLine: { paddingLeft: fontScale <= 1.1 ? fonts.bodyMedium.fontSize * 3 + space(1) : 0 },
   figures: { fontFamily: typefaces.mono, color: colors.onSurfaceVariant },
   call: { flexShrink: 1, fontFamily: typefaces.monoStrong, color: colors.primary },
-  filler: { flex: 1 },
+  name: { flex: 1, minWidth: fonts.bodyMedium.fontSize * 2.5 },
   mode: { minWidth: fonts.labelLarge.fontSize * 2.5, color: colors.onSurfaceVariant },
   place: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space(0.25) }
 })

@@ -1,6 +1,6 @@
 // Which contacts of a list the operator has ticked: a few by id, or all that the list finds but a few.
 
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useFocusEffect } from '@react-navigation/native'
 import { BackHandler } from 'react-native'
 
@@ -8,7 +8,7 @@ import { useQsoCountQuery } from '../../store/log'
 
 const NONE = { all: false, toggled: [] }
 
-/** `listed` is the list's selection. The result's `selection` is the ticked part of it, so a contact that is filtered out is never touched. */
+/** `listed` is the list's selection. The result's `selection` is the ticked part of it. */
 export function usePicks (listed) {
   const [picks, setPicks] = useState()
   const { all, toggled } = picks ?? NONE
@@ -21,6 +21,9 @@ export function usePicks (listed) {
     ...before,
     toggled: before.toggled.includes(id) ? before.toggled.filter(other => other !== id) : [...before.toggled, id]
   })), [])
+
+  // Or clearing a filter would widen "all" to the whole log.
+  useEffect(stop, [stop, listed])
 
   useFocusEffect(useCallback(() => {
     if (!picking) return undefined
