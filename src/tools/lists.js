@@ -18,3 +18,8 @@ export function groupedBy (items, keyOf) {
 export function distinct (items) {
   return Array.from(new Set(items))
 }
+
+/** The list without the item if it has it, and with it if not. */
+export function withToggled (items, item) {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item]
+}

@@ -1,9 +1,82 @@
-// The rotating tips, under the screen that each helps with.
+// The rotating tips, under the route of the screen that each helps with.
 
 export const tips = {
+  Log: [
+    'Search finds any part of a callsign, a grid or a reference.',
+    'Press and hold a contact to start selecting.',
+    'Wrong grid for a whole activation? Filter to its day, select all, and tap Edit.',
+    'Several words narrow a search: "DL JO31" finds contacts that have both.',
+    'Tap the Log tab again to jump back to your newest contact.',
+    'The button beside the count exports just what the filters show.',
+    'Search for your own park or summit to list every contact from it.',
+    'A green badge says who has confirmed a contact: LoTW, eQSL, QRZ, Club Log or a paper card.',
+    'Days and times are UTC, so your evening may fall under tomorrow’s heading.',
+    'A tree marks a park, a mountain a summit, and a flower a WWFF reserve.',
+    'Band, mode and dates work together with the search.',
+    'In a pair such as 59/57, the report that you sent comes first.',
+    'The car on the app bar opens Rover Mode, with large buttons and dictation.'
+  ],
+  Qso: [
+    'Distance and bearing run from My Grid to theirs, along the short path.',
+    'Fields that the form has no place for are kept under Other ADIF fields, and exported again.',
+    'Press and hold a value to copy it.',
+    'Deleted the wrong contact? Tap Undo, or restore it later from Settings, Trash.',
+    'Notes are private: no upload, service file or QSL card carries them.'
+  ],
+  Trash: [
+    'Contacts stay in the trash until you empty it.',
+    'Press and hold a contact to pick several to restore.',
+    'A deleted contact does not come back with a download, even after the trash is emptied.'
+  ],
   Settings: [
     'New contacts take their own callsign and grid from My station.',
-    'Text size scales every screen and dialog, from 80% to 200%.',
-    'The dark theme is easier on the eyes in a night contest.'
+    'The crosshairs in My station work out your grid from the phone’s position.',
+    'Saving My station offers to fill in the contacts that have no own callsign.',
+    'Text size scales the whole app, from 80% to 200%.',
+    'The phone’s cloud backup leaves your log out. Make your own under Import and export.'
+  ],
+  QsoForm: [
+    'In a pile-up, press Enter: it saves the contact and waits for the next callsign.',
+    'Type a frequency in MHz or kHz: 14.074 and 14074 are the same.',
+    'Leave the date and time alone, and they are set at the moment you save.',
+    'No frequency to hand? Choosing a band is enough.',
+    'Type FT4 or USB as you say it. It is filed under the right ADIF mode and submode.',
+    'A report typed as 5NN is logged as 599.',
+    'The hyphen in a reference is optional: US1234 becomes US-1234.',
+    'Two parks at once? Put a comma between them.',
+    'Your own park, summit or reserve carries over for 12 hours after your last contact.',
+    'In a contest, the sent serial counts up by itself.',
+    'Choosing a satellite fills in its frequencies and the propagation mode.',
+    '2358, typed just after midnight UTC, is logged under yesterday.',
+    'A half-typed contact survives closing the app. It is there when you next open New QSO.',
+    'The same call, band and mode within two minutes asks before it is saved.',
+    'The country, the distance and your earlier contacts with a call show without a connection.',
+    'Reports start at the mode’s usual one: 59 by voice, 599 in CW and -10 in FT8.'
+  ],
+  Rover: [
+    'Tap the microphone and spell the call: "kilo one alpha bravo".',
+    'Say "portable" for /P, "mobile" for /M, and "stroke" for any other slash.',
+    'Any word stands for its first letter, so "America Boston" is AB.',
+    'Say "double x-ray" for XX, and "niner" for 9.',
+    'Dictation is recognised on the phone. No audio is stored or sent.',
+    'The screen stays awake while Rover Mode is open.'
+  ],
+  Bridge: [
+    'In N1MM, enter this phone’s address under Config, Configure Ports, Broadcast Data, and tick Contacts.',
+    'Keep the app on screen: N1MM does not send a missed contact again.',
+    'Editing a contact in N1MM updates it here, and adds no second one.',
+    'Switch the bridge off on a network that you do not trust. Its packets carry no password.'
+  ],
+  Rig: [
+    'Leave the name empty to list the radios nearby.',
+    'To pair an IC-705, open MENU, SET, Bluetooth Set, Pairing Reception on the radio.',
+    'A Bluetooth LE serial bridge connects other Icom, Kenwood and Elecraft radios.',
+    'Type a frequency in New QSO, and a button offers to tune the radio to it. The app never transmits.'
+  ],
+  LookupSettings: [
+    'Lookup takes your QRZ.com password, not a Logbook key.',
+    'A callsign that has been looked up once still fills in when you are offline.',
+    'Back from a summit with no signal? "Fill in recent contacts" adds the missing names and grids.',
+    'A station in a park is not at home, so lookup fills in only the name.'
   ]
 }

@@ -17,6 +17,7 @@ import { Note } from '../../ui/Note'
 import { Row, RowHeading, SwitchRow } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
 import { PhoneSettingsAction } from '../components/PhoneSettingsAction'
+import { Tip } from '../components/Tip'
 
 // The operator may join the Wi-Fi network with this screen open.
 const ADDRESS_POLL_MS = 5 * SECOND
@@ -51,6 +52,7 @@ export function BridgeScreen () {
       <RowHeading>{t('field.bridge.packets')}</RowHeading>
       <Row icon='tray-arrow-down' title={t('field.bridge.received')} trailing={figure(status.received)} />
       <Row icon='package-variant-remove' title={t('field.bridge.malformed')} trailing={figure(status.malformed)} />
+      <Tip screen='Bridge' />
     </Screen>
   )
 }

@@ -109,7 +109,7 @@ it('mends the grid of the ticked contacts only, and refuses a bad one', async ()
   fireEvent.press(await row('W4PRK', 'checkbox'))
   await screen.findByText('2 selected')
   await press('Edit')
-  await press('My Grid')
+  await press('My Grid', 'checkbox')
 
   await type('My Grid', 'FN4')
   await press('Save')

@@ -6,6 +6,7 @@ import { useLookupAccountQuery } from '../../store/lookup'
 import { QueryPlacard } from '../../ui/Placard'
 import { RowHeading } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
+import { Tip } from '../components/Tip'
 
 import { AccountForm } from './components/AccountForm'
 import { CacheRow } from './components/CacheRow'
@@ -23,6 +24,7 @@ export function LookupSettingsScreen () {
       <RowHeading>{t('lookup.onThisPhone')}</RowHeading>
       {query.data && <FillInRow />}
       <CacheRow />
+      <Tip screen='LookupSettings' />
     </Screen>
   )
 }

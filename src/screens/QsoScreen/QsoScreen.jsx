@@ -20,7 +20,7 @@ export function QsoScreen ({ route: { params: { id } }, navigation }) {
   const { t } = useTranslation()
   const query = useQsoQuery(id)
   const trash = useTrash(navigation.goBack)
-  const restore = useRestore()
+  const [restore] = useRestore()
   const qso = query.currentData
   const title = t('log.detail.title')
 

@@ -12,6 +12,7 @@ import { Field } from '../../ui/Field'
 import { Note } from '../../ui/Note'
 import { Row, RowHeading } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
+import { Tip } from '../components/Tip'
 
 import { RigState } from './components/RigState'
 import { SerialBridgeSettings } from './components/SerialBridgeSettings'
@@ -41,6 +42,7 @@ export function RigScreen () {
       <SerialBridgeSettings />
       <Divider />
       <Note style={styles.block}>{t('field.rig.about')}</Note>
+      <Tip screen='Rig' />
     </Screen>
   )
 }

@@ -17,6 +17,7 @@ import { QueryPlacard } from '../../ui/Placard'
 import { usePrompts } from '../../ui/Prompts'
 import { Screen } from '../../ui/Screen'
 import { RigLink } from '../components/RigLink'
+import { Tip } from '../components/Tip'
 
 import { BigButton } from './components/BigButton'
 import { BigChoice } from './components/BigChoice'
@@ -90,6 +91,7 @@ function RoverForm ({ carriedOver, navigation }) {
       </View>
       <RigLink freqMHz={fields.freqMHz} />
       {inherited.length > 0 && <Note icon='radio-tower'>{t('field.rover.loggingAs', { details: inherited.join(' · ') })}</Note>}
+      <Tip screen='Rover' />
     </Screen>
   )
 }

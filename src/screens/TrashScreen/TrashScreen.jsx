@@ -25,18 +25,18 @@ export function TrashScreen () {
   const { confirm } = usePrompts()
   const shown = useQsoWindow(IN_TRASH)
   const picks = usePicks(IN_TRASH)
-  const restore = useRestore()
+  const [restore, restoring] = useRestore()
   const { data: count } = useQsoCountQuery(IN_TRASH)
 
-  const [empty] = useTask(async () => {
+  const [empty, emptying] = useTask(async () => {
     if (await confirm({ title: t('log.trash.emptyTitle'), text: t('log.trash.emptyText', { count }), label: t('log.trash.emptyForGood') })) await logbook.emptyTrash()
   })
   const actions = picks.picking
     ? <Action mode='contained' label={t('log.trash.restore')} disabled={picks.count === 0} onPress={() => restore(picks.selection).then(picks.stop)} />
     : (
         <>
-          <Action label={t('log.trash.empty')} onPress={empty} />
-          <Action mode='contained' label={t('log.trash.restoreAll')} onPress={() => restore(IN_TRASH)} />
+          <Action label={t('log.trash.empty')} loading={emptying} onPress={empty} />
+          <Action mode='contained' label={t('log.trash.restoreAll')} loading={restoring} onPress={() => restore(IN_TRASH)} />
         </>
       )
 

@@ -5,6 +5,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { BackHandler } from 'react-native'
 
 import { useQsoCountQuery } from '../../store/log'
+import { withToggled } from '../../tools/lists'
 
 const NONE = { all: false, toggled: [] }
 
@@ -17,10 +18,7 @@ export function usePicks (listed) {
   const { data: count = 0 } = useQsoCountQuery(selection, { skip: !picking })
 
   const stop = useCallback(() => setPicks(undefined), [])
-  const toggle = useCallback(({ id }) => setPicks((before = NONE) => ({
-    ...before,
-    toggled: before.toggled.includes(id) ? before.toggled.filter(other => other !== id) : [...before.toggled, id]
-  })), [])
+  const toggle = useCallback(({ id }) => setPicks((before = NONE) => ({ ...before, toggled: withToggled(before.toggled, id) })), [])
 
   // Or clearing a filter would widen "all" to the whole log.
   useEffect(stop, [stop, listed])

@@ -6,14 +6,13 @@ import { useStation } from '../../store/hooks'
 import { usePrompts } from '../../ui/Prompts'
 import { useTask } from '../../ui/useTask'
 
-/** Returns `restore (selection)`. */
+/** Returns `[restore (selection), busy]`. */
 export function useRestore () {
   const { t } = useTranslation()
   const { logbook } = useStation()
   const { notify } = usePrompts()
-  const [restore] = useTask(async selection => {
+  return useTask(async selection => {
     const count = await logbook.untrash(selection, selection.ids?.length === 1 ? 'operator' : 'bulk')
     notify(t('log.trash.restored', { count }))
   })
-  return restore
 }

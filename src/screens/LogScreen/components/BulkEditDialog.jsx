@@ -2,10 +2,12 @@
 
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Chip, Text, useTheme } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 
 import { useStation } from '../../../store/hooks'
+import { withToggled } from '../../../tools/lists'
 import { Action, ActionRow } from '../../../ui/Action'
+import { Chip } from '../../../ui/Chip'
 import { Field } from '../../../ui/Field'
 import { Modal } from '../../../ui/Modal'
 import { usePrompts } from '../../../ui/Prompts'
@@ -16,12 +18,11 @@ const EDITABLE = ['myGrid', 'myCall', 'myPotaRef', 'mySotaRef', 'myWwffRef']
 
 export function BulkEditDialog ({ selection, count, onDone, onCancel }) {
   const { t } = useTranslation()
-  const { space } = useTheme()
   const { logbook } = useStation()
   const { confirm, notify } = usePrompts()
   const { fieldProps, read } = useStationFields({})
   const [chosen, setChosen] = useState([])
-  const toggle = name => setChosen(chosen.includes(name) ? chosen.filter(other => other !== name) : [...chosen, name])
+  const toggle = name => setChosen(withToggled(chosen, name))
 
   const [apply, busy] = useTask(async () => {
     const fields = read(chosen)
@@ -42,12 +43,11 @@ export function BulkEditDialog ({ selection, count, onDone, onCancel }) {
   return (
     <Modal title={t('log.bulk.title', { count })} actions={actions} onDismiss={chosen.length === 0 ? onCancel : undefined}>
       <Text variant='bodyMedium'>{t('log.bulk.text')}</Text>
-      <ActionRow style={{ rowGap: space(2) }}>
-        {EDITABLE.map(name => (
-          <Chip key={name} mode={chosen.includes(name) ? 'flat' : 'outlined'} selected={chosen.includes(name)} hitSlop={space(1)} onPress={() => toggle(name)}>
-            {fieldProps(name).label}
-          </Chip>
-        ))}
+      <ActionRow style={{ rowGap: 0 }}>
+        {EDITABLE.map(name => {
+          const isChosen = chosen.includes(name)
+          return <Chip key={name} role='checkbox' aria-checked={isChosen} chosen={isChosen} icon='plus' label={fieldProps(name).label} onPress={() => toggle(name)} />
+        })}
       </ActionRow>
       {chosen.map(name => <Field key={name} autoFocus hint={t('log.bulk.clears')} {...fieldProps(name)} />)}
     </Modal>

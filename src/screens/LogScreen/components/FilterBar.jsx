@@ -3,10 +3,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { Chip, Searchbar, useTheme } from 'react-native-paper'
+import { Searchbar, useTheme } from 'react-native-paper'
 
 import { useBandsAndModesQuery } from '../../../store/log'
 import { useStyles } from '../../../styles/useStyles'
+import { Chip } from '../../../ui/Chip'
 import { ChoiceDialog } from '../../../ui/ChoiceDialog'
 
 import { DatesDialog, datesInWords } from './DatesDialog'
@@ -19,7 +20,10 @@ export function FilterBar ({ filter: { typed, type, selection, change } }) {
   const [opened, setOpened] = useState()
   const close = () => setOpened(undefined)
 
-  const chip = (name, value) => <FilterChip name={t(`log.filter.${name}`)} value={value} onPress={() => setOpened(name)} />
+  function chip (name, value) {
+    const title = t(`log.filter.${name}`)
+    return <Chip icon='menu-down' label={value || title} aria-label={value ? `${title}, ${value}` : title} chosen={Boolean(value)} onPress={() => setOpened(name)} />
+  }
   const choiceDialog = (name, values) => opened === name && (
     <ChoiceDialog
       title={t(`log.filter.${name}`)}
@@ -38,6 +42,8 @@ export function FilterBar ({ filter: { typed, type, selection, change } }) {
           placeholder={t('log.filter.searchHint')}
           searchAccessibilityLabel={t('log.filter.search')}
           clearAccessibilityLabel={t('log.filter.clearSearch')}
+          icon='magnify'
+          clearIcon='close'
           value={typed}
           onChangeText={type}
           autoCapitalize='characters'
@@ -59,18 +65,9 @@ export function FilterBar ({ filter: { typed, type, selection, change } }) {
   )
 }
 
-function FilterChip ({ name, value, onPress }) {
-  const { space } = useTheme()
-  return (
-    <Chip mode={value ? 'flat' : 'outlined'} icon={value ? 'check' : 'menu-down'} accessibilityLabel={value ? `${name}, ${value}` : name} hitSlop={space(1)} onPress={onPress}>
-      {value || name}
-    </Chip>
-  )
-}
-
 const stylesFor = ({ colors, space, touchSize }) => ({
   searchStrip: { paddingHorizontal: space(2), paddingBottom: space(1.5), backgroundColor: colors.bar },
   search: { borderRadius: space(1), backgroundColor: colors.background },
   searchText: { minHeight: touchSize, minWidth: 0, paddingLeft: 0 },
-  chips: { gap: space(1), paddingHorizontal: space(2), paddingVertical: space(1) }
+  chips: { gap: space(1), paddingHorizontal: space(2) }
 })

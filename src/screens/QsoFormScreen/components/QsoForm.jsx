@@ -8,6 +8,7 @@ import { ActionBar } from '../../../ui/ActionBar'
 import { DayField } from '../../../ui/DayField'
 import { MyGridField } from '../../../ui/MyGridField'
 import { Screen } from '../../../ui/Screen'
+import { Tip } from '../../components/Tip'
 import { FormContext } from '../formContext'
 
 import { DialInputs } from './DialInputs'
@@ -50,6 +51,7 @@ export function QsoForm ({ form, original, buttons, underCall, underDial, underT
           <InputRow><Input name='notes' multiline hint={t('entry.notesHint')} /></InputRow>
           <InputRow><Input name='myCall' kind='callsign' /></InputRow>
         </View>
+        <Tip screen='QsoForm' />
       </Screen>
     </FormContext>
   )
