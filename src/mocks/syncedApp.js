@@ -6,6 +6,11 @@ import { insertQsos } from '../logbook/qsoWrites'
 import { createFakeService } from './fakeService'
 import { contact, openTestApp } from './testStation'
 
+export async function addInBulk ({ device, clock }, qsos, cause = 'import') {
+  const db = await openDatabase(device.driver)
+  await db.transaction(sql => insertQsos(sql, qsos, { cause, at: new Date(clock.now()).toISOString() }))
+}
+
 /** `data` changes the stand-in. `others` are further services, and the remaining options go to `openTestApp`. */
 export async function openSyncedApp (data, { others = [], ...options } = {}) {
   const service = data?.connect ? data : createFakeService(data)
@@ -19,10 +24,7 @@ export async function openSyncedApp (data, { others = [], ...options } = {}) {
     card,
     counts: async id => (await card(id)).counts,
     add: fields => app.station.logbook.add(contact(fields)),
-    async addAll (qsos, cause = 'import') {
-      const db = await openDatabase(app.device.driver)
-      await db.transaction(sql => insertQsos(sql, qsos, { cause, at: new Date(app.clock.now()).toISOString() }))
-    },
+    addAll: (qsos, cause) => addInBulk(app, qsos, cause),
     syncTo: () => app.station.sync.upload(account.id),
     syncFrom: () => app.station.sync.download(account.id)
   })

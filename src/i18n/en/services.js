@@ -18,7 +18,6 @@ export const services = {
   unclear: 'The reply did not say whether it was stored. It will be sent again.',
   cutOff: 'The download did not arrive whole. Try again.',
   tokenExpired: 'The token has expired. Make a new one and paste it here.',
-  servesCalls: 'Serves {{calls}}',
 
   wavelog: {
     ...selfHosted('Wavelog'),
@@ -55,6 +54,7 @@ export const services = {
       token: { label: 'Station token', hint: 'From Stations at dxqso.net' },
       vendorToken: { label: 'Vendor token', hint: 'Only if this build of the app has none. DxQSO issues it to app publishers.' }
     },
+    serves: 'Station {{calls}}',
     noVendorToken: 'DxQSO is unavailable in this build, which has no vendor token. If you have one, paste it into the account.',
     vendorRefused: 'DxQSO no longer accepts this app’s vendor token. Your own token is not at fault. Update the app, or paste another vendor token.',
     revoked: 'DxQSO says that this token is revoked, or its station inactive. Copy a new one from Stations.',

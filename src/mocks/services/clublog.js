@@ -60,6 +60,7 @@ export function createClubLog ({ clock = systemClock, testMode = false } = {}) {
     [/^POST \/api\/v1\/logs\/([^/]*)\/adif-export$/, (request, call) => call === callsign ? exported(true) : foreignCall()],
     [/^POST \/api\/v1\/qso$/, addOne],
     [/^POST \/api\/v1\/qso\/batch$/, request => addMany(request.json())],
+    [/^DELETE \/api\/v1\/qso\/(\d+)$/, (request, id) => log.remove(id) ? { json: { status: 'deleted' } } : failure(404, 'not_found', 'unknown id')],
     [/^POST \/api\/v1\/qso\/deletions$/, request => deleteMany(request.json())]
   ])
 

@@ -36,7 +36,7 @@ export const clublog = {
       removeBatchSize: 100,
       pace: { gapMs: 1.1 * SECOND, perDay: 500, autoDownloadEveryMs: DAY }
     },
-    php: { batchSize: 5000, pace: { gapMs: 3 * SECOND, autoDownloadEveryMs: DAY } }
+    php: { batchSize: 2500, pace: { gapMs: 3 * SECOND, autoDownloadEveryMs: DAY } }
   },
   callsOf: ({ callsign }) => [callsign],
   checker: needsBandAndMode,

@@ -30,6 +30,7 @@ export function connectRest ({ http, values: { callsign, token } }) {
     if (reply.status === 401) throw badCredentials()
     if (reply.status === 403) throw body?.error ? accountFault({ key: 'services.clublog.foreignCall', values: { call: callsign } }) : blocked()
     if ([400, 422].includes(reply.status) && body?.error) return { refusal: serviceSaid(body.error.message) }
+    if (reply.status === 404 && body && request.method === 'DELETE') return { body: { status: 'not_found' } }
     if (!isSuccess(reply)) throw outage()
     return { text: reply.text, body }
   }
@@ -51,12 +52,13 @@ export function connectRest ({ http, values: { callsign, token } }) {
   }
 
   async function remove (copies) {
-    const { body, refusal } = await ask('/qso/deletions', { json: { qsoids: copies.map(({ remoteId }) => Number(remoteId)) } })
+    const qsoids = copies.map(({ remoteId }) => Number(remoteId))
+    const { body, refusal } = qsoids.length === 1 ? await ask(`/qso/${qsoids[0]}`, { method: 'DELETE' }) : await ask('/qso/deletions', { json: { qsoids } })
     if (refusal) return copies.map(() => kept(refusal))
     if (body?.test_mode) throw accountFault({ key: 'services.clublog.testMode' })
-    return copies.map(({ remoteId }) => {
-      const result = body?.results?.find(({ qsoid }) => String(qsoid) === remoteId)
-      if (!result) throw outage()
+    return qsoids.map(id => {
+      const result = qsoids.length === 1 ? body : body?.results?.find(({ qsoid }) => Number(qsoid) === id)
+      if (!result?.status) throw outage()
       return /deleted|not.?found|unknown/.test(result.status) ? removed() : kept(serviceSaid(result.message ?? result.status))
     })
   }

@@ -18,9 +18,13 @@ export function claimsOf (token) {
   }
 }
 
-export function dxqsoApi ({ http, values: { token, vendorToken }, build, clock }) {
+export function dxqsoApi ({ http, values: { token, vendorToken }, memory, build, clock }) {
   function faultOf (status, { error, message, detail } = {}) {
-    if (error === 'READ_ONLY_KEY') return readOnlyAccess()
+    if (error === 'READ_ONLY_KEY') {
+      // Test would otherwise go on believing the token's own claims.
+      memory.readOnly = true
+      return readOnlyAccess()
+    }
     if (/^VENDOR_/.test(error)) return accountFault({ key: 'services.dxqso.vendorRefused' })
     if (/^(STATION|ACCOUNT_KEY)_(REVOKED|INACTIVE)$/.test(error)) return badCredentials({ key: 'services.dxqso.revoked' })
     if (status === 401) return badCredentials(claimsOf(token)?.exp * 1000 < clock.now() ? { key: 'services.tokenExpired' } : undefined)

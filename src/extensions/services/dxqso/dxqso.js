@@ -15,12 +15,11 @@ const FORWARDING_FLAGS = { lotw: 'is_lotw_upload', qrz: 'is_qrz_upload' }
 const OVERLAP = 2 * MINUTE
 const MOST_PAGES = 2000
 
-/** Undefined unless every station says, so that what the operator ticked then stands. */
+/** Undefined unless every station says the same, so that what the operator ticked then stands. */
 function forwardingOf (stations) {
   const flags = Object.entries(FORWARDING_FLAGS)
-  if (stations.length === 0 || stations.some(station => flags.some(([, flag]) => station[flag] == null))) return undefined
-  // Holding contacts back from a service is safe only if every station's are passed on to it.
-  return flags.filter(([, flag]) => stations.every(station => station[flag])).map(([kind]) => kind)
+  const isAgreed = flag => stations[0]?.[flag] != null && stations.every(station => station[flag] === stations[0][flag])
+  return flags.every(([, flag]) => isAgreed(flag)) ? flags.filter(([, flag]) => stations[0][flag]).map(([kind]) => kind) : undefined
 }
 
 /** `qso_id` names the record to overwrite, so it is never taken from an imported field of that name. */
@@ -57,10 +56,11 @@ function connect (context) {
     const { body } = await ask('/logbook/station/station_info/')
     const stations = body.stations ?? [body]
     const claims = claimsOf(context.values.token) ?? {}
-    const calls = distinct((claims.callsigns?.length ? claims.callsigns : stations.flatMap(station => station.call_sign ?? [])).map(call => call.toUpperCase()))
+    const served = claims.callsigns?.length > 0 ? claims.callsigns : stations.flatMap(station => station.call_sign ?? [])
+    const calls = distinct(served.map(call => call.toUpperCase()))
     return {
-      access: claims.scope === 'account_read' ? 'readOnly' : 'full',
-      message: { key: 'services.servesCalls', values: { calls: calls.join(', ') } },
+      access: claims.scope === 'account_read' || context.memory.readOnly ? 'readOnly' : 'full',
+      message: calls.length > 0 ? { key: 'services.dxqso.serves', values: { calls: calls.join(', ') } } : undefined,
       calls,
       forwardsTo: forwardingOf(stations)
     }
@@ -115,7 +115,7 @@ export const dxqso = {
   name: 'DxQSO',
   type: 'live',
   hosts: [HOST],
-  accountFields: [tokenField('token'), { ...tokenField('vendorToken'), optional: true, identity: false }],
+  accountFields: [{ ...tokenField('token'), resetsMemory: true }, { ...tokenField('vendorToken'), optional: true, identity: false }],
   abilities: { edit: 'update', remove: true, download: true, dropsDuplicates: true, lookUp: true, needsIds: true, bringsEdits: true, updatesInPlace: true },
   identity: ['call', 'band'],
   batchSize: 500,

@@ -5,7 +5,7 @@ import { adiHeader } from '../../../tools/adif/writeAdi'
 import { bytesOfText } from '../../../tools/text'
 import { adifDate, MINUTE } from '../../../tools/time'
 import { outage, serviceSaid } from '../../serviceFault'
-import { added, duplicate, oneIsAtFault, unclear } from '../shared/outcomes'
+import { added, duplicate, oneIsAtFault, refused, unclear } from '../shared/outcomes'
 import { adiForUpload, inAscii, onlyFields } from '../shared/outgoing'
 
 const ON_A_CARD = ['CALL', 'QSO_DATE', 'TIME_ON', 'BAND', 'MODE', 'SUBMODE', 'FREQ', 'RST_SENT', 'PROP_MODE', 'SAT_NAME', 'SAT_MODE', 'MY_GRIDSQUARE', 'MY_CNTY', 'QSLMSG']
@@ -38,9 +38,11 @@ export function createOutbox (site, { callsign, password, nickname, printsCommen
     const cards = (await inAscii(qsos.map(cardOf))).map(card => ({ ...card, APP_EQSL_QTH_NICKNAME: nickname }))
     const Filename = { fileName: 'upload.adi', bytes: bytesOfText(adiHeader() + adiForUpload(cards)) }
     const { lines } = await site.open('ImportADIF.cfm', { multipart: { EQSL_USER: callsign, EQSL_PSWD: password, Filename }, timeoutMs: 3 * MINUTE })
-    if (!lines.some(line => /No match on eQSL_User\/eQSL_Pswd for date/i.test(line))) return outcomesOf(qsos, lines)
+    const [, uncoveredDate] = lines.join('\n').match(/No match on eQSL_User\/eQSL_Pswd for date (\S*)/i) ?? []
+    if (uncoveredDate === undefined) return outcomesOf(qsos, lines)
     // A wrong password may give this error too, and would have every contact refused in turn.
     await checkLogin()
-    return oneIsAtFault(qsos, { key: 'services.eqsl.outsideDates' })
+    // eQSL stopped at that record, and says nothing of the others.
+    return qsos.map(qso => qsos.length === 1 || adifDate(qso.qsoDateTimeUtc) === uncoveredDate ? refused({ key: 'services.eqsl.outsideDates' }) : unclear())
   }
 }

@@ -21,7 +21,7 @@ export const standardRecord = qso => onlyFields(recordFromQso(qso), name => !nam
  * the rest of a line after "#" as a remark. So those tags are disarmed inside values, and each field has its own line.
  */
 export function adiForUpload (records, options) {
-  const disarmed = value => value.replace(/<(eo[rh])>/gi, '($1)')
+  const disarmed = value => value?.replace(/<(eo[rh])>/gi, '($1)')
   return records.map(record => adiRecord(mapValues(record, disarmed), { separator: '\n', ...options })).join('')
 }
 
