@@ -8,9 +8,9 @@ import { openTestApp } from '../testStation'
 import { freePort, sendPackets } from './n1mm'
 import { until } from './until'
 
-/** Takes `openTestApp`'s options, and adds `{ port, listen, send, letDeletesPass, log }` to what it gives. */
-export async function openTestBridge (options) {
-  const app = await openTestApp(options)
+/** Adds `{ port, listen, send, letDeletesPass, log }` to the app that `open` gives. */
+export async function openTestBridge (open = openTestApp) {
+  const app = await open()
   const port = await freePort()
   const listen = () => app.station.bridge.listen(port)
   // Once a packet is in, the bridge waits for nothing but the database, where a read takes its turn behind it.
