@@ -7,6 +7,7 @@ import { createRig } from './extensions/rig/rig'
 import { SERVICES } from './extensions/services'
 import { openDatabase } from './logbook/database'
 import { createEntry } from './logbook/entry'
+import { createFiles } from './logbook/files'
 import { createLogbook } from './logbook/logbook'
 import { createSync } from './sync'
 import { systemClock } from './tools/clock'
@@ -33,6 +34,7 @@ export async function openStation ({
   const logbook = createLogbook({ db, clock })
   const parts = { db, http, secrets, settings, build, clock, logbook }
   const sync = createSync({ ...parts, services })
+  const lookup = createLookup({ ...parts, photos, lookupService })
   const bridge = createBridge({ ...parts, udp })
   const rig = createRig({ ...parts, bluetooth })
 
@@ -42,7 +44,8 @@ export async function openStation ({
     logbook,
     sync,
     entry: createEntry(parts),
-    lookup: createLookup({ ...parts, photos, lookupService }),
+    lookup,
+    files: createFiles({ ...parts, sync, lookup }),
     bridge,
     rig,
     async close () {

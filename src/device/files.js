@@ -27,9 +27,13 @@ export async function pickFile () {
   }
 }
 
+let clearing
+
 /** Resolves to `{ name, append (text) }`, to be given to `shareFiles`. */
 export async function createFile (name) {
   const path = `${OUTGOING_FOLDER}/${name}`
+  // What earlier runs shared has been taken by now, and may be large and private.
+  await (clearing ??= RNFS.mkdir(OUTGOING_FOLDER).then(() => RNFS.unlink(OUTGOING_FOLDER)))
   await RNFS.mkdir(OUTGOING_FOLDER)
   await RNFS.writeFile(path, '')
   return { name, path, append: text => RNFS.appendFile(path, text) }

@@ -4,6 +4,7 @@ import { Problem } from '../tools/problem'
 
 import { BRIDGE_SCHEMA } from './schema/bridge'
 import { ENTRY_SCHEMA } from './schema/entry'
+import { FILES_SCHEMA } from './schema/files'
 import { QSO_SCHEMA } from './schema/qsos'
 import { SYNC_SCHEMA } from './schema/sync'
 
@@ -12,6 +13,7 @@ const MIGRATIONS = [
     ...QSO_SCHEMA,
     ...ENTRY_SCHEMA,
     ...BRIDGE_SCHEMA,
+    ...FILES_SCHEMA,
     ...SYNC_SCHEMA
   ]
 ]

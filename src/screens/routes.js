@@ -2,6 +2,7 @@
 
 import { AboutScreen } from './AboutScreen/AboutScreen'
 import { BridgeScreen } from './BridgeScreen/BridgeScreen'
+import { FilesScreen } from './FilesScreen/FilesScreen'
 import { HomeTabs } from './HomeTabs'
 import { LookupSettingsScreen } from './LookupSettingsScreen/LookupSettingsScreen'
 import { QsoFormScreen } from './QsoFormScreen/QsoFormScreen'
@@ -18,6 +19,7 @@ export const ROUTES = {
   Qso: QsoScreen,
   QsoForm: QsoFormScreen,
   LookupSettings: LookupSettingsScreen,
+  Files: FilesScreen,
   Trash: TrashScreen,
   About: AboutScreen,
   Rover: RoverScreen,

@@ -37,3 +37,6 @@ export const QSO_FIELDS = ['qsoDateTimeUtc', ...Object.keys(ADIF_NAME_OF)]
 
 /** The fields by which services tell one contact from another. */
 export const KEY_FIELDS = ['myCall', 'call', 'qsoDateTimeUtc', 'band', 'mode', 'submode']
+
+/** Carries `heldReason` through the operator's own exports. */
+export const HELD_FIELD = 'APP_HAMLOGBOOK_HELD'
