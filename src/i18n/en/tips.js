@@ -78,5 +78,14 @@ export const tips = {
     'A callsign that has been looked up once still fills in when you are offline.',
     'Back from a summit with no signal? "Fill in recent contacts" adds the missing names and grids.',
     'A station in a park is not at home, so lookup fills in only the name.'
+  ],
+  Files: [
+    'Importing the same file twice adds nothing.',
+    'Imported the wrong file? Undo it under Past imports.',
+    'Set My station before you import: contacts with no own callsign take it.',
+    'Save a spreadsheet as CSV to import it. It needs columns for the callsign and the date.',
+    'A backup holds no passwords. After a restore, the app lists the ones to enter again.',
+    'A backup remembers what each service has had, so a new phone does not upload it all again.',
+    'An ADIF or CSV export includes your private Notes. Mind who you send it to.'
   ]
 }

@@ -12,6 +12,8 @@ import { QsoList } from '../components/QsoList'
 import { Tip } from '../components/Tip'
 import { usePicks } from '../components/usePicks'
 import { useQsoWindow } from '../components/useQsoWindow'
+import { useExport } from '../FilesScreen/useExport'
+import { useImport } from '../FilesScreen/useImport'
 
 import { FilterBar } from './components/FilterBar'
 import { HeldRow } from './components/HeldRow'
@@ -26,6 +28,8 @@ export function LogScreen ({ navigation }) {
   const shown = useQsoWindow(filter.selection)
   const picks = usePicks(filter.selection)
   const { data: total } = useQsoCountQuery({})
+  const importing = useImport()
+  const exporting = useExport()
 
   const { rewind } = shown
   useEffect(() => navigation.addListener('tabPress', rewind), [navigation, rewind])
@@ -39,13 +43,14 @@ export function LogScreen ({ navigation }) {
     <>
       <Tip screen='Log' />
       <HeldRow />
-      <LogSummary filter={filter} onSelect={picks.start} />
+      <LogSummary filter={filter} onSelect={picks.start} onExport={() => exporting.start(filter.selection)} />
     </>
   )
   const empty = total === 0
     ? (
         <ScrollingPlacard icon='notebook-outline' title={t('log.empty.title')} text={t('log.empty.text')}>
           <Action mode='contained' icon='plus' label={t('log.empty.add')} onPress={addContact} />
+          <Action mode='outlined' icon='tray-arrow-down' label={t('log.empty.import')} onPress={importing.start} />
         </ScrollingPlacard>
       )
     : filter.narrows && (
@@ -58,8 +63,10 @@ export function LogScreen ({ navigation }) {
     <HomeScreen title={t('common.screens.Log')} scrolls={false} {...pickingBar(picks, t)}>
       {total > 0 && <FilterBar filter={filter} />}
       <QsoList shown={shown} picks={picks} header={header} empty={empty} />
-      {picks.picking && <PickedActions picks={picks} />}
+      {picks.picking && <PickedActions picks={picks} onExport={() => exporting.start(picks.selection)} />}
       {total > 0 && !picks.picking && <NewQsoButton onPress={addContact} />}
+      {importing.dialogs}
+      {exporting.dialogs}
     </HomeScreen>
   )
 }

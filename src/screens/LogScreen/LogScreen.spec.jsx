@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { willPick } from '../../mocks/native/@react-native-documents/picker'
+import { shareSheet } from '../../mocks/native/react-native-share'
 import { press, renderApp, type } from '../../mocks/renderApp'
 import { contact } from '../../mocks/testStation'
 
@@ -30,6 +32,35 @@ it('acceptance check 1: on a fresh install, K1AB on 14.074 in FT8 is listed as 1
 
   expect(await row('K1AB')).toHaveTextContent(/20m.*FT8/)
   expect(await screen.findByText('1 contact')).toBeTruthy()
+})
+
+it('imports a file from the empty log', async () => {
+  await renderLog([])
+  willPick('old.adi', '<CALL:5>G4OLD<QSO_DATE:8>19990102<TIME_ON:4>0304<BAND:3>80m<MODE:2>CW<EOR>')
+
+  await press('Import')
+  await press('Done')
+
+  await expectListed(['G4OLD'])
+})
+
+it('exports just what the filter shows, or just what is ticked', async () => {
+  await renderLog()
+  async function exportedCalls () {
+    await press(/^ADIF/)
+    await waitFor(() => expect(shareSheet.files).toHaveLength(1))
+    return shareSheet.files.pop().text.match(/(?<=<CALL:\d>)\w+/g).sort()
+  }
+  await press('Band')
+  await press('20m', 'radio')
+  await expectListed(['K1AB', 'W4PRK'])
+
+  await press('Export these contacts')
+  expect(await exportedCalls()).toEqual(['K1AB', 'W4PRK'])
+
+  fireEvent(await row('W4PRK'), 'longPress')
+  await press('Export')
+  expect(await exportedCalls()).toEqual(['W4PRK'])
 })
 
 it('lists contacts under their UTC day, with confirmations, and shows a new one at once', async () => {
