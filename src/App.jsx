@@ -14,6 +14,7 @@ import { CrashScreen } from './screens/components/CrashScreen'
 import { ROUTES } from './screens/routes'
 import { useBridgeWhileOn } from './store/bridge'
 import { useSetting } from './store/hooks'
+import { useAutoSyncConditions } from './store/sync'
 import { useOpenedApp } from './store/useOpenedApp'
 import { PromptProvider } from './ui/Prompts'
 import { ThemeProvider } from './ui/ThemeProvider'
@@ -37,6 +38,7 @@ function ThemedApp () {
   const [scheme] = useSetting('theme')
   const [fontScale] = useSetting('fontScale')
   useBridgeWhileOn()
+  useAutoSyncConditions()
   return (
     <ThemeProvider scheme={scheme} fontScale={fontScale}>
       <ErrorBoundary FallbackComponent={CrashScreen}>

@@ -5,7 +5,7 @@ import i18next from 'i18next'
 import { common } from './en/common'
 import { entry } from './en/entry'
 import { explore } from './en/explore'
-import { exporting } from './en/exporting'
+import { exporting, exportTargets } from './en/exporting'
 import { field } from './en/field'
 import { files } from './en/files'
 import { log } from './en/log'
@@ -17,7 +17,10 @@ import { settings } from './en/settings'
 import { sync } from './en/sync'
 import { tips } from './en/tips'
 
-const en = { common, entry, explore, exporting, field, files, log, lookup, lotw, serviceCards, services, settings, sync, tips }
+const en = {
+  common, entry, explore, exporting, field, files, log, lookup, lotw, serviceCards, settings, sync, tips,
+  services: { ...services, ...exportTargets }
+}
 
 export const i18n = i18next.createInstance({
   lng: 'en',

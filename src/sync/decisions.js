@@ -63,9 +63,8 @@ export function createDecisions ({ db, clock, logbook, ledger }) {
     },
 
     /** For a file that was handed over. `qsos` are the versions that it holds, so a later edit stays pending. */
-    async markSent (accountId, qsos) {
+    async markSent (accountId, qsos, sentAt = utcText(clock.now())) {
       const versions = new Map(qsos.map(qso => [qso.id, qso]))
-      const sentAt = utcText(clock.now())
       await changeContacts(accountId, Array.from(versions.keys()), (link, { id }, service) => (
         { ...link, sentHash: hashOf(service, versions.get(id)), sentAt, copy: keyOf(versions.get(id)), inFlight: [] }
       ))

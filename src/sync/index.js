@@ -6,6 +6,7 @@ import { createAccounts } from './accounts'
 import { autoDirectionsOf, canDownload, createAutoSync } from './autoSync'
 import { createDecisions } from './decisions'
 import { download } from './download'
+import { createExporting } from './exporting'
 import { createLedger } from './ledger'
 import { createReview } from './review'
 import { createRunner, isStopped } from './runner'
@@ -21,18 +22,19 @@ export function createSync (stationParts) {
   const run = createRunner(parts)
   const accounts = createAccounts(parts)
   const status = createStatus(parts)
+  const decisions = createDecisions(parts)
 
   const syncTo = (id, { auto = false } = {}) => run(id, { direction: 'up', auto }, upload)
   const syncFrom = (id, { auto = false, full } = {}) => run(id, { direction: 'down', auto }, run => download(run, { full }))
 
   /** Downloads come first, so that what a service already has is not sent to it. Resolves to each `{ accountId, downloaded, uploaded }`. */
-  async function round (jobs, options) {
+  async function round (jobs, { signal, ...options }) {
     const attempt = work => work.catch(error => ({ fault: { type: 'outage', message: messageOf(error) } }))
     const downloads = await Promise.all(jobs.map(({ accountId, down }) => down ? attempt(syncFrom(accountId, options)) : undefined))
     return Promise.all(jobs.map(async ({ accountId, up }, index) => {
       const downloaded = downloads[index]
       const account = await accounts.get(accountId)
-      const mayUpload = up && account?.enabled && account.accessLevel !== 'readOnly' && !isStopped(account) && !downloaded?.cancelled
+      const mayUpload = up && account?.enabled && account.accessLevel !== 'readOnly' && !isStopped(account) && !downloaded?.cancelled && !signal?.aborted
       return { accountId, downloaded, uploaded: mayUpload ? await attempt(syncTo(accountId, options)) : undefined }
     }))
   }
@@ -40,16 +42,18 @@ export function createSync (stationParts) {
   async function overview () {
     return (await status.overview()).map(account => {
       const service = serviceFor(services, account)
-      return { ...account, canDownload: canDownload(service, account), autoDirections: autoDirectionsOf(service, account) }
+      return { ...account, type: service.type, canDownload: canDownload(service, account), autoDirections: autoDirectionsOf(service, account) }
     })
   }
 
   const auto = createAutoSync({ ...parts, overview, round })
 
   /** "Sync all": every enabled live account, both ways. One whose credentials failed is listed with its `fault`, and not called. */
-  async function all () {
+  async function all ({ downloadOnly = [], signal } = {}) {
     const live = (await overview()).filter(account => account.enabled && serviceFor(services, account).type === 'live')
-    const results = await round(live.map(account => ({ accountId: account.id, up: true, down: account.canDownload && !isStopped(account) })))
+    signal?.addEventListener('abort', () => live.forEach(({ id }) => parts.runs.cancel(id)))
+    const jobs = live.map(account => ({ accountId: account.id, up: !downloadOnly.includes(account.id), down: account.canDownload && !isStopped(account) }))
+    const results = await round(jobs, { signal })
     return live.map((account, index) => {
       const { downloaded, uploaded } = results[index]
       return { ...results[index], kind: account.kind, fault: downloaded?.fault ?? uploaded?.fault ?? (isStopped(account) ? account.fault : undefined) }
@@ -58,7 +62,7 @@ export function createSync (stationParts) {
 
   return {
     ...status,
-    ...createDecisions(parts),
+    ...decisions,
     services,
     overview,
     accounts: {
@@ -69,6 +73,7 @@ export function createSync (stationParts) {
       }
     },
     review: createReview(parts),
+    exports: createExporting(parts, { accounts, decisions, withStatusFields: status.withStatusFields }),
     auto,
     test: id => run(id, { direction: 'test', auto: false }, testAccount),
     tryValues: (kind, values) => tryValues(parts, kind, values),

@@ -4,6 +4,7 @@ import { cloudlog } from './cloudlog/cloudlog'
 import { clublog } from './clublog/clublog'
 import { dxqso } from './dxqso/dxqso'
 import { eqsl } from './eqsl/eqsl'
+import { EXPORT_TARGETS } from './exportTargets'
 import { hrdlog } from './hrdlog/hrdlog'
 import { qrz } from './qrz/qrz'
 import { qrzcq } from './qrzcq/qrzcq'
@@ -19,5 +20,6 @@ export const SERVICES = [
   wavelog,
   dxqso,
   wrl,
-  qrzcq
+  qrzcq,
+  ...EXPORT_TARGETS
 ]

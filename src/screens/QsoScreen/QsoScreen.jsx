@@ -8,6 +8,7 @@ import { ActionBar } from '../../ui/ActionBar'
 import { BarAction } from '../../ui/BarAction'
 import { Placard, QueryPlacard } from '../../ui/Placard'
 import { Screen } from '../../ui/Screen'
+import { QsoSyncStatus } from '../components/QsoSyncStatus'
 import { Tip } from '../components/Tip'
 import { useRestore } from '../components/useRestore'
 import { useTrash } from '../components/useTrash'
@@ -44,6 +45,7 @@ export function QsoScreen ({ route: { params: { id } }, navigation }) {
     >
       <QsoHeader qso={qso} />
       {fieldFacts(qso, t).map(group => <FactList key={group.title} {...group} />)}
+      <QsoSyncStatus qsoId={id} />
       <FactList {...adifFacts(qso, t)} />
       <FactList {...recordFacts(qso, t)} />
       <Tip screen='Qso' />

@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next'
 import { BarAction } from '../../ui/BarAction'
 import { Screen } from '../../ui/Screen'
 
+import { SyncStatusAction } from './SyncStatusAction'
+
 export function HomeScreen (props) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const actions = (
     <>
       <BarAction icon='car-hatchback' label={t('common.screens.Rover')} onPress={() => navigate('Rover')} />
+      <SyncStatusAction />
       <BarAction icon='cog-outline' label={t('common.screens.Settings')} onPress={() => navigate('Settings')} />
     </>
   )

@@ -9,8 +9,7 @@ import { useBandsAndModesQuery } from '../../../store/log'
 import { useStyles } from '../../../styles/useStyles'
 import { Chip } from '../../../ui/Chip'
 import { ChoiceDialog } from '../../../ui/ChoiceDialog'
-
-import { DatesDialog, datesInWords } from './DatesDialog'
+import { DatesDialog, datesInWords } from '../../components/DatesDialog'
 
 export function FilterBar ({ filter: { typed, type, selection, change } }) {
   const { t } = useTranslation()

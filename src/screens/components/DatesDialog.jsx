@@ -3,12 +3,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useStation } from '../../../store/hooks'
-import { DAY, isDay, utcText } from '../../../tools/time'
-import { Action, ActionRow } from '../../../ui/Action'
-import { DayField } from '../../../ui/DayField'
-import { shortDay } from '../../../ui/formats'
-import { Modal } from '../../../ui/Modal'
+import { useStation } from '../../store/hooks'
+import { DAY, isDay, utcText } from '../../tools/time'
+import { Action, ActionRow } from '../../ui/Action'
+import { DayField } from '../../ui/DayField'
+import { shortDay } from '../../ui/formats'
+import { Modal } from '../../ui/Modal'
 
 const ANY_DATE = { from: undefined, to: undefined }
 

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Icon, useTheme } from 'react-native-paper'
 
-import { useQsoCountQuery } from '../../../store/log'
-import { Row } from '../../../ui/Row'
+import { useQsoCountQuery } from '../../store/log'
+import { Row } from '../../ui/Row'
 
 export function HeldRow () {
   const { t } = useTranslation()
