@@ -18,11 +18,6 @@ export function cacheCallsigns (sql, entries) {
   return insertRows(sql, { into: 'callsign_cache', columns: COLUMNS, onConflict: MERGE }, entries.map(entry => COLUMNS.map(column => entry[column] ?? null)))
 }
 
-/** Every entry as plain data, for a backup. `cacheCallsigns` restores them. */
-export function dumpCallsignCache (sql) {
-  return sql('SELECT * FROM callsign_cache')
-}
-
 export async function countCachedCallsigns (sql) {
   const [{ count }] = await sql('SELECT count(*) AS count FROM callsign_cache')
   return count

@@ -97,6 +97,17 @@ describe('new countries and bands', () => {
     expect(novelties).toEqual([undefined, 'country', 'country'])
   })
 
+  it('start afresh once the log is erased', async () => {
+    const { station: { entry, logbook, files } } = await openTestApp()
+    const novelty = call => entry.noveltyOf({ call, band: '20m' })
+    await logbook.add(contact({ call: 'JA1ABC' }))
+    await novelty('JA1XYZ')
+    await files.eraseLog()
+    await logbook.add(contact({ call: 'VK2ABC' }))
+
+    expect([await novelty('JA1XYZ'), await novelty('VK2XYZ')]).toEqual(['country', undefined])
+  })
+
   it('cover a log that takes several chunks', async () => {
     const { station: { entry, logbook }, device } = await openTestApp()
     const sql = (text, params = []) => device.driver.execute(text, params)

@@ -5,10 +5,11 @@ import { simulatedBluetooth } from '../../mocks/field/bluetooth'
 import { civRadio } from '../../mocks/field/radios'
 import { receiver } from '../../mocks/native/@react-native-community/geolocation'
 import { expectFormClosed, expectInput, fill, input, openNewQso, pressEnter, renderNewQso } from '../../mocks/qsoForm'
-import { press, type } from '../../mocks/renderApp'
+import { press, renderApp, type } from '../../mocks/renderApp'
 import { contact } from '../../mocks/testStation'
 import { MINUTE, SECOND } from '../../tools/time'
 import * as qsoList from '../components/QsoList'
+import { HomeTabs } from '../HomeTabs'
 
 jest.mock('../components/QsoList', () => {
   const actual = jest.requireActual('../components/QsoList')
@@ -106,6 +107,18 @@ it('fills a satellite’s name, links and propagation mode from the list', async
   expect(await logged()).toMatchObject([
     { satName: 'RS-44', satMode: 'V/U', propMode: 'SAT', freqMHz: 145.965, band: '2m', freqRxMHz: 435.64, bandRx: '70cm', mode: 'SSB' }
   ])
+})
+
+it('starts from a spot, keeping a half-typed contact aside', async () => {
+  const { station } = await renderApp({ prepare: ({ station }) => station.entry.keepDrafts([{ given: {}, typed: { call: 'W2' } }]) })
+  const prefill = { call: 'K1AB', freqMHz: 7.032, mode: 'CW', potaRef: 'US-0001' }
+  act(() => screen.UNSAFE_getByType(HomeTabs).props.navigation.navigate('QsoForm', { prefill }))
+  await screen.findByRole('button', { name: 'Resume unsaved W2' })
+  await press('Save')
+  await expectFormClosed()
+
+  expect(await station.entry.lastLogged(2)).toMatchObject([{ ...prefill, band: '40m', rstSent: '599' }])
+  expect(await station.entry.drafts()).toMatchObject([{ typed: { call: 'W2' } }])
 })
 
 describe('a run of contacts', () => {
