@@ -5,9 +5,10 @@ import { Button } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
 
-export function Action ({ label, ...props }) {
+/** `aria-label` is for a button whose label alone does not say what it acts on. Paper gives only its own prop to the part that is pressed. */
+export function Action ({ label, 'aria-label': spokenName = label, ...props }) {
   const styles = useStyles(stylesFor)
-  return <Button contentStyle={styles.content} labelStyle={styles.label} aria-label={label} {...props}>{label}</Button>
+  return <Button contentStyle={styles.content} labelStyle={styles.label} accessibilityLabel={spokenName} {...props}>{label}</Button>
 }
 
 /** Buttons side by side, on as many lines as they need. */
