@@ -36,7 +36,6 @@ export const exporting = {
   activation: { title: 'Export your activation', detail: '{{references}} on {{day}}' },
   scopes: { new: 'New and changed', all: 'Everything', last: 'Last export' },
   anyDate: 'Any date',
-  listing: 'Finding the contacts…',
   nothing: {
     new: 'Nothing is new or changed. Choose Everything to export contacts again.',
     all: 'No contact in this choice concerns {{name}}.',
@@ -49,7 +48,6 @@ export const exporting = {
   share_other: 'Share {{count, number}} files',
   shareFor: 'Share only {{name}}',
   writing: 'Writing the files',
-  marking: 'Recording the export',
   written: '{{done, number}} of {{total, number}} contacts',
   shared_one: '1 file shared.',
   shared_other: '{{count, number}} files shared.',

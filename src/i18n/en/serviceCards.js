@@ -18,7 +18,6 @@ export const serviceCards = {
   editAccount: 'Edit account',
   fullDownload: 'Download everything again',
   exportDue: 'Export pending contacts as a file',
-  everyCall: 'All your callsigns',
   bar: {
     idle: 'Logging Services',
     running: 'Logging Services, syncing',

@@ -43,9 +43,10 @@ export function AccountPart ({ service, account, name }) {
 
   return (
     <>
-      <ServiceHeading isInUse service={service} detail={accountLabel(account)} trailing={<MoreActions name={name} actions={more} />} />
-      <PanelPart>
+      <ServiceHeading isInUse service={service} label={accountLabel(account)} trailing={<MoreActions name={name} actions={more} />}>
         <Note {...look}>{t(`serviceCards.standing.${standing}`, { count })}</Note>
+      </ServiceHeading>
+      <PanelPart>
         {enabled
           ? (
               <>

@@ -39,10 +39,11 @@ export function Counts ({ account: { id: accountId, counts }, name }) {
   )
 }
 
-const stylesFor = ({ colors, space, touchSize, typefaces }) => ({
+const stylesFor = ({ colors, fonts, space, touchSize, typefaces }) => ({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space(0.5) },
   tile: {
     flexGrow: 1,
+    minWidth: fonts.bodySmall.fontSize * 6,
     minHeight: touchSize,
     paddingHorizontal: space(1.25),
     paddingVertical: space(0.5),
