@@ -19,7 +19,10 @@ it('goes from an activation to all its programs\' files in two taps', async () =
 
   await screen.findByText('4 files shared.')
   expect(shareSheet.files.map(({ name }) => name)).toEqual([
-    'N0CALL@US-0001-20260610.adi', 'N0CALL@US-0002-20260610.adi', 'N0CALL@W1-HA-001-20260610.adi', 'N0CALL@KFF-0001 20260610.adi'
+    'N0CALL@US-0001-20260610.adi',
+    'N0CALL@US-0002-20260610.adi',
+    'N0CALL@W1-HA-001-20260610.adi',
+    'N0CALL@KFF-0001 20260610.adi'
   ])
   await press('Back')
   expect(await screen.findAllByText(/^Last export/)).toHaveLength(3)

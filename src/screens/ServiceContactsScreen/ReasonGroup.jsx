@@ -36,7 +36,7 @@ export function ReasonGroup ({ accountId, status, reasonKey, count }) {
   const wordings = Array.from(groupedBy(rows.slice(0, PAGE_SIZE), ({ message }) => message ? inWords(message) : ''))
   const reason = wordings.length > 1 ? t('serviceCards.contacts.variousReasons') : wordings[0]?.[0]
   const contacts = t('common.contacts', { count })
-  const correct = ({ id, deletedAt }) => navigate(deletedAt ? 'Qso' : 'QsoForm', { id })
+  const correct = ({ id, deletedAt }) => deletedAt ? navigate('Qso', { id }) : navigate('QsoForm', { id, thenBack: true })
 
   return (
     <View role='group' aria-label={reason || contacts}>

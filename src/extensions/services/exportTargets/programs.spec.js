@@ -34,7 +34,12 @@ describe('a two-park activation across 00:00 UTC, on a summit and in a WWFF area
     expect(namesOf(files)).toEqual(['N0CALL-P@US-0001-20260608.adi', 'N0CALL-P@US-0002-20260608.adi'])
     files.forEach(({ records }, index) => {
       expect(records.map(({ call, sig_info: park }) => [call, park])).toEqual([
-        ['K0AB', undefined], ['K1AB', 'US-1001'], ['K1AB', 'US-1002'], ['K1AB', 'US-1003'], ['K2AB', undefined], ['K3AB', undefined]
+        ['K0AB', undefined],
+        ['K1AB', 'US-1001'],
+        ['K1AB', 'US-1002'],
+        ['K1AB', 'US-1003'],
+        ['K2AB', undefined],
+        ['K3AB', undefined]
       ])
       expect(records[1]).toEqual({
         station_callsign: 'N0CALL/P',

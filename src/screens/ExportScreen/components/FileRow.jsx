@@ -51,7 +51,7 @@ function AffectedContacts ({ message, count, examples, onClose }) {
 
   function correct ({ id }) {
     onClose()
-    navigate('QsoForm', { id })
+    navigate('QsoForm', { id, thenBack: true })
   }
 
   return (
