@@ -1,15 +1,15 @@
 // The contacts that the N1MM bridge made, found by N1MM's id. No other contact can be reached from here.
 
-import { qsoOfRow } from './qsoReads'
+import { qsoOfRow, WHOLE_QSO } from './qsoReads'
 import { insertQsos, updateQsos, withSeqs } from './qsoWrites'
 
 const CAUSE = 'bridge'
 
 async function findContact (sql, { id, formerId, fields, isEdit, hasOwnId }) {
-  const rows = await sql("SELECT * FROM qsos WHERE source = 'bridge' AND sourceId IN (?, ?)", [formerId, id])
+  const rows = await sql(`SELECT ${WHOLE_QSO} FROM qsos WHERE source = 'bridge' AND sourceId IN (?, ?)`, [formerId, id])
+  const found = rows.map(qsoOfRow)
   // Where the call and the time stand in for an id, the same station may have been worked on two bands in that minute.
-  const row = rows.find(({ band }) => band === fields.band) ?? (isEdit || hasOwnId ? rows[0] : undefined)
-  return row && qsoOfRow(row)
+  return found.find(({ band }) => band === fields.band) ?? (isEdit || hasOwnId ? found[0] : undefined)
 }
 
 /** `defaults` are for a new contact only. One that the operator deleted on the phone stays deleted. */

@@ -4,14 +4,14 @@ import { baseCall } from '../tools/callsigns'
 import { modesAgree } from '../tools/modes'
 import { MINUTE, utcText } from '../tools/time'
 
-import { qsoOfRow } from './qsoReads'
+import { qsoOfRow, WHOLE_QSO } from './qsoReads'
 
 const DUPLICATE_WITHIN = 2 * MINUTE
 const LOGGED_HERE = "qsos INDEXED BY qsos_logged_here WHERE source = 'operator' AND deletedAt IS NULL"
 
 /** The contacts that the operator entered last, whatever their dates, latest first. */
 export async function lastLoggedHere (sql, limit) {
-  const rows = await sql(`SELECT * FROM ${LOGGED_HERE} ORDER BY seq DESC LIMIT ?`, [limit])
+  const rows = await sql(`SELECT ${WHOLE_QSO} FROM ${LOGGED_HERE} ORDER BY seq DESC LIMIT ?`, [limit])
   return rows.map(qsoOfRow)
 }
 
@@ -19,7 +19,7 @@ export async function lastLoggedHere (sql, limit) {
 export async function duplicateOf (sql, qso) {
   const at = Date.parse(qso.qsoDateTimeUtc)
   const rows = await sql(
-    'SELECT * FROM qsos WHERE call = ? AND qsoDateTimeUtc BETWEEN ? AND ? AND band IS ? AND id IS NOT ? AND deletedAt IS NULL',
+    `SELECT ${WHOLE_QSO} FROM qsos WHERE call = ? AND qsoDateTimeUtc BETWEEN ? AND ? AND band IS ? AND id IS NOT ? AND deletedAt IS NULL`,
     [qso.call, utcText(at - DUPLICATE_WITHIN), utcText(at + DUPLICATE_WITHIN), qso.band ?? null, qso.id ?? null]
   )
   return rows.map(qsoOfRow).find(other => modesAgree(other, qso))
@@ -41,7 +41,7 @@ export async function workedBefore (sql, call, { exceptId = null } = {}) {
 /** The contacts entered here since a time that lack a name or a grid. */
 export async function incompleteSince (sql, utc) {
   const rows = await sql(
-    "SELECT * FROM qsos WHERE qsoDateTimeUtc >= ? AND deletedAt IS NULL AND +source = 'operator' AND (name IS NULL OR gridsquare IS NULL)",
+    `SELECT ${WHOLE_QSO} FROM qsos WHERE qsoDateTimeUtc >= ? AND deletedAt IS NULL AND +source = 'operator' AND (name IS NULL OR gridsquare IS NULL)`,
     [utc]
   )
   return rows.map(qsoOfRow)

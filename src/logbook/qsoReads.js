@@ -3,28 +3,49 @@
 import { BANDS } from '../data/bands'
 import { distinct } from '../tools/lists'
 import { modeLabel } from '../tools/modes'
+import { QSO_FIELDS } from '../tools/qsoFields'
 
 import { isWholeLog, whereOf } from './selections'
 import { LIST } from './statements'
 
+const COLUMNS = [
+  'seq',
+  'id',
+  ...QSO_FIELDS,
+  'source',
+  'sourceId',
+  'heldReason',
+  'asImported',
+  'revision',
+  'changeCause',
+  'createdAt',
+  'updatedAt',
+  'deletedAt',
+  'purgedAt'
+]
+
+/** Selects a whole contact as one JSON text, which is several times cheaper to bring into JavaScript than forty columns. */
+export const WHOLE_QSO = `json_object(${COLUMNS.map(column => `'${column}', ${column}`).join()}, 'extraAdif', extraAdif) AS qso`
+
 export function qsoOfRow (row) {
-  row.extraAdif = JSON.parse(row.extraAdif)
-  return row
+  const qso = JSON.parse(row.qso)
+  qso.extraAdif = JSON.parse(qso.extraAdif)
+  return qso
 }
 
 /** Finds a contact in the trash too. */
 export async function qsoById (sql, id) {
-  const rows = await sql('SELECT * FROM qsos WHERE id = ?', [id])
+  const rows = await sql(`SELECT ${WHOLE_QSO} FROM qsos WHERE id = ?`, [id])
   return rows.map(qsoOfRow)[0]
 }
 
 export async function qsosById (sql, ids) {
-  const rows = await sql(`SELECT * FROM qsos WHERE id IN ${LIST}`, [JSON.stringify(ids)])
+  const rows = await sql(`SELECT ${WHOLE_QSO} FROM qsos WHERE id IN ${LIST}`, [JSON.stringify(ids)])
   return rows.map(qsoOfRow)
 }
 
 export async function qsosBySeq (sql, seqs) {
-  const rows = await sql(`SELECT * FROM qsos WHERE seq IN ${LIST}`, [JSON.stringify(seqs)])
+  const rows = await sql(`SELECT ${WHOLE_QSO} FROM qsos WHERE seq IN ${LIST}`, [JSON.stringify(seqs)])
   return rows.map(qsoOfRow)
 }
 
@@ -33,7 +54,7 @@ export async function qsoPage (sql, selection, { after, limit = 50, oldestFirst 
   const { where, params } = whereOf(selection)
   const [beyond, direction] = oldestFirst ? ['>', 'ASC'] : ['<', 'DESC']
   const rows = await sql(
-    `SELECT * FROM qsos WHERE ${after ? `(qsoDateTimeUtc, seq) ${beyond} (?, ?) AND` : ''} ${where}
+    `SELECT ${WHOLE_QSO} FROM qsos WHERE ${after ? `(qsoDateTimeUtc, seq) ${beyond} (?, ?) AND` : ''} ${where}
      ORDER BY qsoDateTimeUtc ${direction}, seq ${direction} LIMIT ?`,
     [...(after ? [after.qsoDateTimeUtc, after.seq] : []), ...params, limit]
   )

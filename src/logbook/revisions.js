@@ -1,6 +1,6 @@
 // Following the log: what has changed since a revision.
 
-import { qsoOfRow } from './qsoReads'
+import { qsoOfRow, WHOLE_QSO } from './qsoReads'
 
 export async function latestRevision (sql) {
   const [{ revision }] = await sql('SELECT coalesce(max(revision), 0) AS revision FROM qsos')
@@ -9,5 +9,5 @@ export async function latestRevision (sql) {
 
 /** Oldest change first, the trash included. */
 export async function qsosChangedAfter (sql, revision, limit) {
-  return (await sql('SELECT * FROM qsos WHERE revision > ? ORDER BY revision LIMIT ?', [revision, limit])).map(qsoOfRow)
+  return (await sql(`SELECT ${WHOLE_QSO} FROM qsos WHERE revision > ? ORDER BY revision LIMIT ?`, [revision, limit])).map(qsoOfRow)
 }

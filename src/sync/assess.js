@@ -36,7 +36,7 @@ function withHashedAttempts ({ service }, qso, link) {
 
 function assessDeleted (view, qso, link) {
   // `leftThere` names the deletion that it was decided for, since the contact may have been restored and deleted again unseen.
-  const isLeftThere = link.leftThere === qso.deletedAt || !(DELIBERATE.includes(qso.changeCause) || link.status === 'deleting')
+  const isLeftThere = link.leftThere === qso.deletedAt || !DELIBERATE.includes(qso.changeCause)
   const assessed = { ...link, leftThere: isLeftThere ? qso.deletedAt : undefined, message: link.message?.isNote ? link.message : undefined }
   return { ...assessed, status: doomedCopies(view, qso, assessed).length > 0 ? 'deleting' : 'idle' }
 }

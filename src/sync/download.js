@@ -5,12 +5,14 @@ import { chunked } from '../tools/lists'
 import { stopIfCancelled } from '../tools/problem'
 import { utcText } from '../tools/time'
 
-import { changeLinks } from './ledger'
+import { changeLinks, keepingUp } from './ledger'
 import { createMerger } from './merge'
 import { mirrorDeletions } from './remoteDeletions'
 import { testAccount } from './testing'
 
-const RECORDS_PER_STEP = 500
+const RECORDS_PER_STEP = 250
+// Each commit rewrites pages all over the indexes, so small ones cost several times as much in all.
+const RECORDS_PER_COMMIT = 5000
 
 export async function download (run, { full = false } = {}) {
   const { db, clock, ledger, session, tally } = run
@@ -19,28 +21,36 @@ export async function download (run, { full = false } = {}) {
 
   const merger = createMerger(run)
   const deletedIds = []
+  const unmerged = []
   const unsure = []
 
   async function mergeAll (records, moreToCome) {
-    for (const step of chunked(records, RECORDS_PER_STEP)) {
-      stopIfCancelled(run.signal)
+    for (const commit of chunked(records, RECORDS_PER_COMMIT)) {
       await ledger.follow()
-      unsure.push(...await db.write('log', sql => merger.merge(sql, step, moreToCome)))
-      await clock.breathe()
+      await db.write('log', sql => keepingUp(sql, run.view, async () => {
+        for (const step of chunked(commit, RECORDS_PER_STEP)) {
+          stopIfCancelled(run.signal)
+          unsure.push(...await merger.merge(sql, step, moreToCome))
+          await clock.breathe()
+        }
+      }))
     }
   }
 
   async function onPage (records) {
-    const named = records.map(record => ({ ...record, remoteId: record.remoteId == null ? undefined : String(record.remoteId) }))
-    const present = named.filter(({ deleted }) => !deleted)
-    named.forEach(({ deleted, remoteId }) => deleted && remoteId && deletedIds.push(remoteId))
-    await mergeAll(present, true)
-    tally.total += present.length
+    for (const record of records) {
+      const remoteId = record.remoteId == null ? undefined : String(record.remoteId)
+      if (!record.deleted) unmerged.push({ ...record, remoteId })
+      else if (remoteId) deletedIds.push(remoteId)
+    }
+    tally.total += records.filter(({ deleted }) => !deleted).length
     run.report({ done: tally.total })
+    if (unmerged.length >= RECORDS_PER_COMMIT) await mergeAll(unmerged.splice(0), true)
   }
 
   const connection = await session.ready()
   const { cursor, notice, listsUploadsBefore } = await connection.download(full ? undefined : run.view.account.cursor, { onPage, full })
+  await mergeAll(unmerged, true)
   // Sorted by call, so that records which compete for a contact meet in one step.
   await mergeAll(unsure.splice(0).sort((one, other) => one.qso.call < other.qso.call ? -1 : Number(one.qso.call > other.qso.call)), false)
   const remoteDeletes = await mirrorDeletions(run, deletedIds)

@@ -1,7 +1,7 @@
 // Keeps every account's links in step with the log, and is the only way that a link is changed.
 
 import { allAccounts, changeAccount } from '../logbook/accountStore'
-import { BLANK_LINK, linkCounts, linksOfAccount, sameLink, saveLinks, seqsWithStatus } from '../logbook/linkStore'
+import { copiesOf, linkCounts, linksOfAccount, sameLink, saveLinks, seqsWithStatus } from '../logbook/linkStore'
 import { qsosBySeq } from '../logbook/qsoReads'
 import { latestRevision, qsosChangedAfter } from '../logbook/revisions'
 import { Problem } from '../tools/problem'
@@ -92,6 +92,14 @@ async function followStep (sql, views) {
   return qsos.length === limit
 }
 
+/** For `work` that assesses each contact it writes, so that the account need not read them all again. */
+export async function keepingUp (sql, { account }, work) {
+  const before = await latestRevision(sql)
+  await work()
+  const after = await latestRevision(sql)
+  await changeAccount(sql, account.id, ({ followedRevision }) => followedRevision >= before && { followedRevision: after })
+}
+
 /** Passes each contact's link through `change (link, qso)`, assesses it and stores it. Resolves to each `{ qso, link }`. */
 export async function changeLinks (sql, view, seqs, change = link => link) {
   return changeLinksOf(sql, view, await qsosBySeq(sql, seqs), change)
@@ -106,6 +114,6 @@ export async function changeLinksOf (sql, view, qsos, change) {
 
 /** An unchanged link is stored again if an edit has made its key a former one. */
 function isWorthSaving (qso, link, stored) {
-  if (!stored) return !sameLink(link, { ...BLANK_LINK, leftThere: link.leftThere })
+  if (!stored) return link.status !== 'idle' || copiesOf(link).length > 0
   return !sameLink(link, stored) || [link.copy, ...link.inFlight].some(copy => copy && !sameKey(copy, qso))
 }

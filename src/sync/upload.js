@@ -63,14 +63,15 @@ async function sendDue (run, tried) {
   }
 }
 
-/** Some services store twins that come in one request, and refuse them in two. The second waits for the next pass. */
+/** Contacts that could meet in one remote record, under their new keys or their old ones, go in separate requests. */
 function withoutTwins (service, entries) {
   const keysByMinute = new Map()
-  return entries.filter(({ qso }) => {
-    const minute = qso.qsoDateTimeUtc.slice(0, 16)
-    const earlier = keysByMinute.get(minute) ?? []
-    if (earlier.some(key => sameIdentity(service, key, keyOf(qso)))) return false
-    return keysByMinute.set(minute, [...earlier, keyOf(qso)])
+  const minuteOf = key => key.qsoDateTimeUtc.slice(0, 16)
+  return entries.filter(({ qso, link }) => {
+    const keys = [keyOf(qso), link.copy, ...link.inFlight].filter(Boolean)
+    if (keys.some(key => keysByMinute.get(minuteOf(key))?.some(other => sameIdentity(service, key, other)))) return false
+    for (const key of keys) keysByMinute.set(minuteOf(key), [...keysByMinute.get(minuteOf(key)) ?? [], key])
+    return true
   })
 }
 

@@ -4,9 +4,8 @@ import { damagedBackup } from '../../tools/backup/format'
 import { chunked } from '../../tools/lists'
 import { Problem } from '../../tools/problem'
 import { createMatcher } from '../matching'
-import { qsoOfRow, qsosBySeq } from '../qsoReads'
+import { qsosById, qsosBySeq } from '../qsoReads'
 import { insertQsos, lastSeq, updateQsos, withSeqs } from '../qsoWrites'
-import { LIST } from '../statements'
 import { restoreAccounts, restoreLinks } from '../syncBackup'
 
 import { BACKUP_TABLES } from './backupTables'
@@ -52,8 +51,8 @@ function checked (contact) {
 }
 
 async function storedById (sql, contacts) {
-  const rows = await sql(`SELECT * FROM qsos WHERE id IN ${LIST}`, [JSON.stringify(contacts.map(({ id }) => id))])
-  return new Map(rows.map(row => [row.id, qsoOfRow(row)]))
+  const stored = await qsosById(sql, contacts.map(({ id }) => id))
+  return new Map(stored.map(qso => [qso.id, qso]))
 }
 
 async function mergeById (run, contacts) {
@@ -89,7 +88,9 @@ async function meet ({ sql, tally, matcher, claimed, accountSeqs, change }, pair
   for (const [stored, contact] of pairs) {
     const fields = mergedFields(stored, contact)
     const merged = { ...stored, ...fields }
-    if (fields) await updateQsos(sql, withSeqs([stored.seq]), fields, change)
+    // A contact that stays deleted keeps its cause, or a deletion that is still due at a service would be dropped.
+    const staysDeleted = stored.deletedAt && stored.deletedAt === merged.deletedAt
+    if (fields) await updateQsos(sql, withSeqs([stored.seq]), fields, staysDeleted ? { at: change.at } : change)
     claimed.add(stored.seq)
     matcher.take(stored.seq, merged)
     if (merged.deletedAt && !contact.deletedAt) tally.deletedSince++

@@ -1,6 +1,7 @@
 // The steps of a history. Each changes the app or a remote log, and the model with it.
 
 import { MINUTE, utcText } from '../../tools/time'
+import { adiOf, backupOf, exportOf, importInto } from '../testFiles'
 import { contact } from '../testStation'
 
 import { twinsOf } from './promises'
@@ -31,6 +32,8 @@ const onOne = (selection, play) => async world => {
   world.story.push(`  ${qso.name}`)
   await play(world, qso, world.contacts.get(qso.name))
 }
+
+const anyBackupOf = world => backupOf(world, world.random.pick(['json', 'csv']))
 
 async function isSentTo ({ station }, log, name) {
   const qso = (await station.logbook.page({})).find(qso => qso.name === name && !qso.heldReason)
@@ -69,6 +72,49 @@ export const STEPS = {
   },
   emptyTrash: { weight: 1, play: ({ station }) => station.logbook.emptyTrash() },
   look: { weight: 2, play: ({ station }) => station.sync.overview() },
+
+  import: {
+    weight: 1,
+    async play (world) {
+      const qsos = [invent(world), invent(world)]
+      await importInto(world, adiOf(qsos))
+      world.lastImport = qsos
+    }
+  },
+  importOwnExport: {
+    weight: 1,
+    async play (world) {
+      if (await world.station.logbook.count() > 0) await importInto(world, await exportOf(world))
+    }
+  },
+  undoImport: {
+    weight: 1,
+    async play (world) {
+      const imported = world.lastImport?.map(({ name }) => world.contacts.get(name))
+      if (!imported) return
+      const [{ id }] = (await world.station.files.pastImports()).filter(({ added }) => added > 0)
+      await world.station.files.undoImport(id, { trashAll: true })
+      for (const model of imported) Object.assign(model, { isLive: false, leftQuietly: model.leftQuietly || model.isLive, mayLinger: true })
+      world.lastImport = undefined
+    }
+  },
+  backUp: { weight: 1, play: async world => { world.backup = await anyBackupOf(world) } },
+  restoreOlderBackup: { weight: 1, play: world => world.backup && importInto(world, world.backup) },
+  /** The old phone may still upload after the backup was made, so the new one cannot know what went. */
+  moveToNewPhone: {
+    weight: 1,
+    async play (world) {
+      const backup = await anyBackupOf(world)
+      const [acknowledged, accounts] = [new Set(world.acknowledged), await world.station.sync.overview()]
+      const account = world.random.pick(accounts)
+      if (account.counts.deleting === 0 && account.abilities.dropsDuplicates) await world.station.sync.upload(account.id)
+      world.acknowledged = acknowledged
+      await world.newPhone()
+      await importInto(world, backup)
+      // A restore sends no deletion, not even one that was still due.
+      for (const model of world.contacts.values()) model.mayLinger ||= !model.isLive || model.versions.length > 1
+    }
+  },
 
   syncOne: { weight: 8, play: syncOne },
   syncAll: { weight: 3, play: ({ station }) => station.sync.all() },
