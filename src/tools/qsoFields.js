@@ -35,6 +35,8 @@ export const ADIF_NAME_OF = {
 
 export const QSO_FIELDS = ['qsoDateTimeUtc', ...Object.keys(ADIF_NAME_OF)]
 
+export const NUMBER_FIELDS = ['freqMHz', 'freqRxMHz', 'srx', 'stx']
+
 /** The fields by which services tell one contact from another. */
 export const KEY_FIELDS = ['myCall', 'call', 'qsoDateTimeUtc', 'band', 'mode', 'submode']
 

@@ -1,7 +1,7 @@
 // Import, export and backup.
 
 export const files = {
-  title: 'Import, export and backup',
+  title: 'Import and export',
   headings: { exchange: 'Other programs', backup: 'Backup', imports: 'Past imports', erase: 'Start afresh' },
   rows: {
     import: { title: 'Import a log', detail: 'An ADIF or CSV file from any logger or spreadsheet' },
@@ -19,7 +19,7 @@ export const files = {
       csv: { title: 'CSV', detail: 'For a spreadsheet' }
     },
     backUp: {
-      title: 'Back up everything',
+      title: 'Full backup',
       note: 'Either format restores everything. Keep the file somewhere other than this phone.',
       json: { title: 'JSON', detail: 'The usual choice' },
       csv: { title: 'CSV', detail: 'Also opens in a spreadsheet, one row a contact' }
@@ -41,7 +41,7 @@ export const files = {
     tooLarge: 'This file is too large: {{size, number}} MB, where the limit is {{limit}} MB. Export the log in parts, such as by year, and import each.',
     strayQuote: 'Row {{row}} has a quotation mark that is never closed, so the rows after it cannot be told apart. Mend that row and import again.',
     localTime: 'The column "{{column}}" holds local times, and a log is kept in UTC. Add a column of UTC times and import again.',
-    damagedBackup: 'This backup is cut off or damaged, so nothing was restored. Copy it again from where you keep it, or use another.',
+    damagedBackup: 'This backup is cut off, damaged or edited, so nothing was restored. Copy it again from where you keep it, or use another.',
     newerBackup: 'This backup was made by a newer release of Ham Logbook. Update the app to restore it.'
   },
   dateOrder: {

@@ -2,6 +2,7 @@
 
 import { createTagFinder } from '../../tools/adif/tags'
 import { csvBackup } from '../../tools/backup/csvBackup'
+import { BACKUP_FORMAT } from '../../tools/backup/format'
 import { jsonBackup } from '../../tools/backup/jsonBackup'
 import { sniffCsvLog } from '../../tools/csv/readCsvLog'
 import { Problem } from '../../tools/problem'
@@ -17,6 +18,7 @@ const OTHER_KINDS = [
   [/^\s*$/, 'empty'],
   [/^PK[^]{2,28}(\[Content_Types]|mimetype|_rels|xl\/|docProps)|^ÐÏ/, 'workbook'],
   [/^PK/, 'archive'],
+  [new RegExp(BACKUP_FORMAT), 'damagedBackup'],
   [/<ADX[\s>]/i, 'adx'],
   [/^\s*START-OF-LOG/i, 'cabrillo'],
   [/^/, 'notALog']

@@ -3,6 +3,7 @@
 import { damagedBackup } from '../../tools/backup/format'
 import { chunked } from '../../tools/lists'
 import { Problem } from '../../tools/problem'
+import { NUMBER_FIELDS } from '../../tools/qsoFields'
 import { createMatcher } from '../matching'
 import { qsosById, qsosBySeq } from '../qsoReads'
 import { insertQsos, lastSeq, updateQsos, withSeqs } from '../qsoWrites'
@@ -32,6 +33,7 @@ export async function restore (sql, file, backup, { kinds, at, step }) {
   const readThrough = take => readBackup(file, backup, {
     onHead,
     async onItems (section, items, fraction) {
+      if (!CONTACT_SECTIONS.includes(section) && !BACKUP_TABLES[section]) throw damagedBackup()
       for (const chunk of chunked(items, CONTACTS_PER_STEP)) {
         await (CONTACT_SECTIONS.includes(section) ? take(run, chunk.map(checked)) : BACKUP_TABLES[section].restore(sql, chunk))
         await step({ fraction, count: tally.added + tally.updated + tally.present })
@@ -46,7 +48,8 @@ export async function restore (sql, file, backup, { kinds, at, step }) {
 }
 
 function checked (contact) {
-  if (!contact?.id || !contact.call || !UTC_TIME.test(contact.qsoDateTimeUtc) || typeof contact.extraAdif !== 'object') throw damagedBackup()
+  const isWhole = contact?.id && contact.call && UTC_TIME.test(contact.qsoDateTimeUtc) && typeof contact.extraAdif === 'object'
+  if (!isWhole || !NUMBER_FIELDS.every(field => Number.isFinite(contact[field] ?? 0))) throw damagedBackup()
   return contact
 }
 

@@ -16,6 +16,7 @@ describe('a length', () => {
     ['CRLF that has become LF', '<NAME:7>a\nb\nc<CALL:4>K1AB<EOR>', 'a\nb\nc'],
     ['LF that has become CRLF', '<NAME:5>a\r\nb\r\nc\r\n<CALL:4>K1AB<EOR>', 'a\r\nb\r\nc'],
     ['the line break after the value', '<NAME:5>Bob\r\n<CALL:4>K1AB<EOR>', 'Bob'],
+    ['letters whose accents were split off later', '<NAME:4>Le\u0301ne\u0301 <CALL:4>K1AB<EOR>', 'Le\u0301ne\u0301'],
     ['more than there is', '<NAME:9>Bob <CALL:4>K1AB <EOR>', 'Bob'],
     ['characters, before a remark', '<NAME:4>José // first name\n<CALL:4>K1AB<EOR>', 'José'],
     ['tags inside the value', '<NAME:22>a <EOR> b <CALL:4>TEST <CALL:4>K1AB <EOR>', 'a <EOR> b <CALL:4>TEST'],

@@ -15,16 +15,20 @@ const UNITS = [inBytes, inUtf16Units, inCodePoints]
 // An editor or a transfer may have converted the line ends after they were counted.
 const withLfAsTwo = unit => (code, previous) => code === LF && previous !== CR ? 2 : unit(code)
 const withCrLfAsOne = unit => (code, previous) => code === LF && previous === CR ? 0 : unit(code)
-const COUNTS = [...UNITS, ...UNITS.map(withLfAsTwo), ...UNITS.map(withCrLfAsOne)]
+// Or split its accents from their letters, as macOS may.
+const inComposedLetters = code => code >= 0x300 && code <= 0x36F ? 0 : 1
+const COUNTS = [...UNITS, ...UNITS.map(withLfAsTwo), ...UNITS.map(withCrLfAsOne), inComposedLetters]
 
 /** Undefined if the length runs out inside a character, or the text does first. */
 function endCounting (widthOf, text, start, length) {
   let end = start
   let counted = 0
   let previous
-  while (counted < length && end < text.length) {
+  while (end < text.length) {
     const code = text.codePointAt(end)
-    counted += widthOf(code, previous)
+    const width = widthOf(code, previous)
+    if (counted >= length && width > 0) break
+    counted += width
     end += inUtf16Units(code)
     previous = code
   }

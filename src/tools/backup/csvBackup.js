@@ -1,7 +1,7 @@
 // A backup as a spreadsheet of one row a contact. All that is not a contact rides in the `appData` column, as JSON.
 
 import { BYTE_ORDER_MARK, createRowParser, csvLines, findHeading, unguarded } from '../csv/rows'
-import { QSO_FIELDS } from '../qsoFields'
+import { NUMBER_FIELDS, QSO_FIELDS } from '../qsoFields'
 
 import { BACKUP_FORMAT, damagedBackup, parsedJson } from './format'
 
@@ -9,7 +9,6 @@ const CONTACT_COLUMNS = [...QSO_FIELDS, 'extraAdif', 'id', 'source', 'sourceId',
 // `format` comes last, so that a row that was cut short shows it.
 const COLUMNS = [...CONTACT_COLUMNS, 'appData', 'format']
 const JSON_COLUMNS = ['extraAdif', 'sync', 'appData']
-const NUMBER_COLUMNS = ['freqMHz', 'freqRxMHz', 'srx', 'stx']
 
 const isHeading = cells => cells.includes('appData') && cells.includes('format')
 
@@ -71,6 +70,6 @@ function valuesOf (cells, columns) {
   })
   if (values.format !== BACKUP_FORMAT) throw damagedBackup()
   for (const column of JSON_COLUMNS) values[column] &&= parsedJson(values[column])
-  for (const column of NUMBER_COLUMNS) values[column] &&= Number(values[column].replace(',', '.'))
+  for (const column of NUMBER_FIELDS) values[column] &&= Number(values[column].replace(',', '.'))
   return values
 }

@@ -36,9 +36,11 @@ const EVERYDAY_NAMES = {
   ITUZ: 'itu zone',
   QSL_RCVD: 'qsl received'
 }
+// "Station" is the call only where there is no "Callsign".
+const VAGUE_NAMES = /^(station|worked|start)$/i
 const BRACKETED = /[([]([^)\]]*)[)\]]/
 const TRAILING_UNIT = /(?:^|[\s_/])(?:in )?([kmg]?hz)$/i
-const LOCAL_TIME = /local|\b([ECMP][SD]T|CES?T|BST|JST|AE[SD]T)\b/i
+const LOCAL_TIME = /local|(UTC|GMT) ?[+-] ?0?[1-9]|\b([ECMP][SD]T|CES?T|BST|JST|AE[SD]T)\b/i
 
 const squashed = text => text.toUpperCase().replace(/[^A-Z0-9\u00C0-\uFFFF]/g, '')
 const byKey = pairs => new Map(pairs.map(([spelling, name]) => [squashed(spelling), name]))
@@ -60,7 +62,7 @@ export function columnsOf (headings) {
   // Only this app's own export has this column. Its names and its text come back to the letter.
   if (headings.includes(HELD_FIELD)) return headings.map(heading => ({ name: unguarded(heading), unit: 'mhz', isVerbatim: true }))
 
-  const columns = headings.map(readHeading)
+  const columns = headings.map(heading => readHeading(heading.normalize('NFKC')))
   const taken = new Set()
   const claim = (column, name) => {
     if (column.name || !name || taken.has(name)) return
@@ -69,8 +71,7 @@ export function columnsOf (headings) {
   }
 
   for (const column of columns) claim(column, column.adifName)
-  // A column called "Station" is the call only if there is no "Callsign".
-  for (const column of columns) claim(column, !/^(station|worked|start)$/i.test(column.heading.trim()) && column.alias)
+  for (const column of columns) claim(column, !VAGUE_NAMES.test(column.heading.trim()) && column.alias)
   for (const column of columns) claim(column, column.alias)
   columns.forEach((column, index) => {
     const ownName = column.heading.toUpperCase().replace(/[<>:,{}()[\]]/g, ' ').trim().replace(/\s+/g, '_')

@@ -16,6 +16,7 @@ const DATE_THEN_TIME = /^(.{6,}?)(?:T|,?\s+)(\d\d?:\d\d.*|\d{4}(?:\d\d)?Z)$/i
 const DIGITS_THEN_TIME = /^(\d{8}|\d{4}-\d\d-\d\d)[T ](\d{4}|\d{6})$/
 const CLOCK = /^(\d\d?)[:.h](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?$/i
 const DAY_FRACTION = /^0[.,]\d{3,}$/
+const THOUSANDS_MARK = /[., ](?=\d{3}$)/
 const ZONE = /\s*(?:z|utc|gmt|([+-])(\d\d):?(\d\d)?)$/i
 
 const two = number => String(number).padStart(2, '0')
@@ -62,7 +63,8 @@ function readNamedMonth (text) {
 export function readTime (cell) {
   const text = dateAndTimeIn(cell).pop().replace(ZONE, '')
   if (DAY_FRACTION.test(text)) return adifTime(afterDays(text))
-  if (/^\d{1,6}$/.test(text)) return text.length > 4 ? text.padStart(6, '0') : `${text.padStart(4, '0')}00`
+  const digits = text.replace(THOUSANDS_MARK, '')
+  if (/^\d{1,6}$/.test(digits)) return digits.length > 4 ? digits.padStart(6, '0') : `${digits.padStart(4, '0')}00`
   const [, hour, minute, second = '00', half] = CLOCK.exec(text) ?? []
   if (!hour) return undefined
   return two(half ? hour % 12 + (/p/i.test(half) ? 12 : 0) : hour) + minute + second

@@ -4,25 +4,27 @@ import { dayOf, timeOf } from '../adif/values'
 import { cleanCallsign } from '../callsigns'
 
 import { dateAndTimeIn, readDate, readTime, shiftedToUtc } from './dates'
-import { readBand, readFrequency, withDecimalPoint } from './numbers'
+import { readBand, readFrequency, readNumber, unformatted } from './numbers'
 import { unguarded } from './rows'
 
+// For each kind of column, the first that fits. The contact's date and time are read afterwards, together.
 const READERS = [
   [/^(CALL|STATION_CALLSIGN|OPERATOR)$/, cleanCallsign],
   [/^FREQ(_RX)?$/, (cell, { unit }) => readFrequency(cell, unit)?.toFixed(6)],
   [/^BAND(_RX)?$/, readBand],
   [/^TIME_OFF$/, readTime],
-  [/^(?!QSO_DATE$).*DATE(_OFF)?$/, (cell, { dateOrder }) => readDate(cell, dateOrder)],
-  [/^([TR]X_PWR|DISTANCE|ANT_(AZ|EL)|(MY_)?ALTITUDE|[AK]_INDEX|AGE|MAX_BURSTS)$/, withDecimalPoint]
+  [/^(QSO_DATE|TIME_ON|RST_(SENT|RCVD)|S[RT]X|CQZ|ITUZ|DXCC)$/, cell => cell],
+  [/DATE(_OFF)?$/, (cell, { dateOrder }) => readDate(cell, dateOrder)],
+  [/^([TR]X_PWR|DISTANCE|ANT_(AZ|EL)|(MY_)?ALTITUDE|[AK]_INDEX|AGE|MAX_BURSTS)$/, (cell, { delimiter }) => readNumber(cell, delimiter)]
 ]
 // What a spreadsheet needs in order to keep leading zeros.
 const TEXT_FORMULA = /^="(.*)"$/
 
 /** Returns a function from a row's cells to its record. */
-export function createRowReader (columns, dateOrder) {
+export function createRowReader (columns, { dateOrder, delimiter }) {
   const readers = columns.map(({ name, unit, isVerbatim }) => {
     const [, read] = READERS.find(([pattern]) => pattern.test(name)) ?? []
-    return read && (!isVerbatim || name.startsWith('FREQ')) ? cell => read(cell, { unit, dateOrder }) ?? cell : cell => cell
+    return read && (!isVerbatim || name.startsWith('FREQ')) ? cell => read(unformatted(cell), { unit, dateOrder, delimiter }) ?? cell : cell => cell
   })
 
   return cells => {
@@ -37,7 +39,7 @@ export function createRowReader (columns, dateOrder) {
 }
 
 export function tidied (cell = '') {
-  return cell.trim().replace(TEXT_FORMULA, '$1')
+  return cell.trim().normalize().replace(TEXT_FORMULA, '$1')
 }
 
 function readMoment (record, dateOrder) {

@@ -29,6 +29,16 @@ export function readBand (cell) {
   return BANDS.find(({ band }) => band === name || band === `${name}m`)?.band
 }
 
-export function withDecimalPoint (cell) {
-  return cell.replace(/^(-?\d+),(\d+)$/, '$1.$2')
+/** Undoes a cell's number format: full-width digits, an exponent, a typographic or bracketed minus, and ".0" on a whole number. */
+export function unformatted (cell) {
+  return cell.normalize('NFKC')
+    .replace(/^\d+([.,]\d+)?E[+-]\d+$/i, number => String(Number(number.replace(',', '.'))))
+    .replace(/^\((\d+)\)$|^[−–](\d+)$|^(\d+)-$/, '-$1$2$3')
+    .replace(/^([+-]?\d+)[.,]0$/, '$1')
+}
+
+/** Where commas separate the cells, the comma in "1,500" is a thousands mark. Elsewhere it is a decimal point. */
+export function readNumber (cell, delimiter) {
+  const grouped = delimiter === ',' ? /^[1-9]\d{0,2}([, ]\d{3})+(\.\d+)?$/ : /^[1-9]\d{0,2}( \d{3})+$/
+  return grouped.test(cell) ? cell.replace(/[, ]/g, '') : cell.replace(/^(-?\d+),(\d+)$/, '$1.$2')
 }

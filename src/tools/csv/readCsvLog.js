@@ -7,7 +7,7 @@ import { Problem } from '../problem'
 import { columnsOf, namesCallAndDate } from './columns'
 import { DATE_ORDERS, dateAndTimeIn, orderShownBy, readDate } from './dates'
 import { createRowReader, tidied } from './logRows'
-import { isFrequencyUnit, readFrequency } from './numbers'
+import { isFrequencyUnit, readFrequency, unformatted } from './numbers'
 import { createRowParser, findHeading } from './rows'
 
 const PIECE_LENGTH = 32 * 1024
@@ -34,7 +34,7 @@ export async function openCsvLog (text, { dateOrder, pause }) {
   if (localTime) throw new Problem('files.refused.localTime', { column: localTime.heading })
 
   const habits = await survey(rowsUnder(heading, text), columns, pause)
-  const recordOf = createRowReader(withFrequencyUnit(columns, habits), settledOrder(columns, habits, dateOrder))
+  const recordOf = createRowReader(withFrequencyUnit(columns, habits), { dateOrder: settledOrder(columns, habits, dateOrder), delimiter: heading.delimiter })
   const rows = rowsUnder(heading, text)
   const repeatsHeading = cells => cells.every((cell, index) => cell === heading.cells[index])
   // A separator inside an unquoted cell has pushed the others out of their columns.
@@ -67,10 +67,11 @@ async function survey (rows, columns, pause) {
   const habits = { dates: new Map(), mhz: 0, khz: 0, hz: 0 }
   for (let piece = rows.next(); piece; piece = rows.next()) {
     for (const { cells, number } of piece) {
-      const [date] = dateAndTimeIn(tidied(cells[dateAt]))
+      const figureAt = index => unformatted(tidied(cells[index]))
+      const [date] = dateAndTimeIn(figureAt(dateAt))
       const order = orderShownBy(date)
       if (!habits.dates.has(order)) habits.dates.set(order, { date, row: number })
-      const unit = LIKELY_UNITS.find(unit => bandAt(readFrequency(tidied(cells[frequencyAt]), unit)))
+      const unit = LIKELY_UNITS.find(unit => bandAt(readFrequency(figureAt(frequencyAt), unit)))
       if (unit) habits[unit]++
     }
     await pause()
