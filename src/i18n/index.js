@@ -18,7 +18,19 @@ import { sync } from './en/sync'
 import { tips } from './en/tips'
 
 const en = {
-  common, entry, explore, exporting, field, files, log, lookup, lotw, serviceCards, settings, sync, tips,
+  common,
+  entry,
+  explore,
+  exporting,
+  field,
+  files,
+  log,
+  lookup,
+  lotw,
+  serviceCards,
+  settings,
+  sync,
+  tips,
   services: { ...services, ...exportTargets }
 }
 

@@ -27,8 +27,8 @@ export const settings = {
     callHint: 'The callsign that you operate under.',
     gridHint: 'Your Maidenhead locator, such as FN31pr.',
     fillTitle: 'Fill in your callsign?',
-    fillText_one: '1 contact has no own callsign, and no service takes it without one. Was it made as {{call}}?',
-    fillText_other: '{{count, number}} contacts have no own callsign, and no service takes them without one. Were they all made as {{call}}?',
+    fillText_one: '1 contact has no own callsign, which some services need. Was it made as {{call}}?',
+    fillText_other: '{{count, number}} contacts have no own callsign, which some services need. Were they all made as {{call}}?',
     fill: 'Fill in'
   },
   details: {

@@ -87,5 +87,25 @@ export const tips = {
     'A backup holds no passwords. After a restore, the app lists the ones to enter again.',
     'A backup remembers what each service has had, so a new phone does not upload it all again.',
     'An ADIF or CSV export includes your private Notes. Mind who you send it to.'
+  ],
+  Services: [
+    'Sync as often as you like: a contact that a service has accepted is not sent again unless you edit it.',
+    'Sync all downloads first, so that what a service already has is not uploaded to it.',
+    'Auto Sync runs every 15 minutes, but only while the app is open and online.',
+    'An amber tick means read-only access: that account only downloads.',
+    'Press and hold a card’s Auto Sync icon to see which way it is syncing.',
+    'Auto Sync downloads from eQSL once a day. Sync FROM works at any time.',
+    'LoTW uploads need only your certificate. Downloading confirmations needs your website login.',
+    'LoTW joins Auto Sync after your first Sync TO.',
+    'A waiting contact is not an error. It goes by itself once its reason is gone.',
+    'Several callsigns? A service can have an account for each.',
+    'Contacts that your old logger marked as uploaded count as sent here too.',
+    'When DxQSO forwards to LoTW or QRZ, those contacts are not also sent there directly.',
+    'The number on the app bar’s cloud is how many uploads are still to be sent.'
+  ],
+  Review: [
+    'Merge joins a download to the contact near it, which gains its confirmations.',
+    'An eQSL card is only the other station’s claim. Keep it only if you made the contact.',
+    'Discard deletes nothing at the service, and the record is not downloaded again.'
   ]
 }

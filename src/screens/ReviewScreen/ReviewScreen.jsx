@@ -14,6 +14,7 @@ import { usePrompts } from '../../ui/Prompts'
 import { Screen } from '../../ui/Screen'
 import { useTask } from '../../ui/useTask'
 import { PAGE_SIZE, Pager, usePages } from '../components/Pager'
+import { Tip } from '../components/Tip'
 
 import { HeldContact } from './HeldContact'
 
@@ -51,6 +52,7 @@ export function ReviewScreen () {
       <Note style={{ marginHorizontal: space(2), marginTop: space(2) }}>{t('serviceCards.review.about')}</Note>
       {query.data.slice(0, PAGE_SIZE).map(pair => <HeldContact key={pair.held.id} {...pair} />)}
       <Pager pages={pages} rows={query.data} placeOf={({ held: { qsoDateTimeUtc, seq } }) => ({ qsoDateTimeUtc, seq })} />
+      <Tip screen='Review' />
     </Screen>
   )
 }
