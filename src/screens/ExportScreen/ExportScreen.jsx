@@ -21,14 +21,14 @@ export function ExportScreen ({ route: { params: { kinds, accountId, choice: fir
   const [choice, setChoice] = useState({ scope: 'new', ...firstChoice })
   const requests = useMemo(() => kinds.map(kind => ({ kind, accountId, choice })), [kinds, accountId, choice])
   const query = usePlans(requests)
-  const { share, markAlreadyThere, dialog } = useDelivery(query.refetch)
+  const { share, markAlreadyThere, isBusy, dialog } = useDelivery(query.refetch)
 
   const filled = query.plans?.filter(({ files }) => files.length > 0) ?? []
   const count = filled.reduce((sum, { files }) => sum + files.length, 0)
   const title = kinds.length > 1 ? t('exporting.title') : t('exporting.titleFor', { name: serviceOf(kinds[0]).name })
   const footer = count > 0 && (
     <ActionBar>
-      <Action mode='contained' icon='share-variant' label={t('exporting.share', { count })} onPress={() => share(filled)} />
+      <Action mode='contained' icon='share-variant' label={t('exporting.share', { count })} loading={isBusy} disabled={isBusy} onPress={() => share(filled)} />
     </ActionBar>
   )
 

@@ -30,7 +30,7 @@ export function useDelivery (onChanged) {
     return exports.write(plans, { createFile, signal: controller.signal, onProgress }).finally(() => setProgress(undefined))
   }
 
-  const [share] = useTask(async plans => {
+  const [share, isSharing] = useTask(async plans => {
     const { files, deliveries } = await write(plans)
     if (files.length === 0) return onChanged()
     if (!await shareFiles(files)) return notify(t('exporting.notShared'))
@@ -42,11 +42,12 @@ export function useDelivery (onChanged) {
     onChanged()
   })
 
-  const [markAlreadyThere] = useTask(async plan => {
+  const [markAlreadyThere, isMarking] = useTask(async plan => {
     if (!await agrees('alreadyThere', plan)) return
     await exports.markAlreadyThere(plan)
     onChanged()
   })
 
-  return { share, markAlreadyThere, dialog: progress && <ProgressDialog title={t('exporting.writing')} {...progress} /> }
+  const dialog = progress && <ProgressDialog title={t('exporting.writing')} {...progress} />
+  return { share, markAlreadyThere, isBusy: isSharing || isMarking, dialog }
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { badCredentials, outage, serviceSaid } from '../../extensions/serviceFault'
+import { afterThisTest } from '../../mocks/cleanUp'
 import { createFakeService } from '../../mocks/fakeService'
 import { press, type } from '../../mocks/renderApp'
 import { sampleContacts } from '../../mocks/sampleLog'
@@ -223,7 +224,8 @@ describe('Sync all', () => {
   })
 
   it('holds back a first upload whose question is declined', async () => {
-    jest.replaceProperty(PANELS, 'lotw', { firstUploadQuestion: () => ({ title: 'Sign as N0CALL?', label: 'Sign' }) })
+    const replaced = jest.replaceProperty(PANELS, 'lotw', { firstUploadQuestion: () => ({ title: 'Sign as N0CALL?', label: 'Sign' }) })
+    afterThisTest(() => replaced.restore())
     const services = [createFakeService(), createFakeService({ kind: 'lotw', name: 'Signer' })]
     await renderCards({ services })
     await press('Sync all')
@@ -233,7 +235,6 @@ describe('Sync all', () => {
 
     await screen.findByText('Sync finished')
     expect(services.map(({ remote }) => remote.uploads.length)).toEqual([1, 0])
-    jest.restoreAllMocks()
   })
 })
 
