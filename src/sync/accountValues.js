@@ -31,6 +31,12 @@ export async function valuesOf (secrets, account) {
   return { ...account.config, ...JSON.parse(await secrets.get(account.credentialRef) ?? '{}') }
 }
 
+/** Those of the names that the secure store does not hold. */
+export async function missingFrom (secrets, names) {
+  const held = await Promise.all(names.map(name => secrets.get(name)))
+  return names.filter((_, index) => !held[index])
+}
+
 /** True after a restore on a new phone, since backups hold no secrets. */
 export function lacksSecrets (service, values) {
   return service.accountFields.some(({ key, secret, optional }) => secret && !mayBeEmpty(optional, values) && !values[key])

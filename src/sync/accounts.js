@@ -7,7 +7,7 @@ import { deleteLinksOfAccount } from '../logbook/linkStore'
 import { lastSeq } from '../logbook/qsoWrites'
 import { Problem } from '../tools/problem'
 
-import { cleanValues, problemsIn, splitValues, valuesOf } from './accountValues'
+import { cleanValues, missingFrom, problemsIn, splitValues, valuesOf } from './accountValues'
 import { callsAfterReport } from './routing'
 import { serviceFor } from './serviceData'
 
@@ -112,7 +112,7 @@ export function createAccounts ({ db, secrets, services, ledger, runs }) {
     const missing = []
     for (const account of await allAccounts(db.sql)) {
       const names = [...(account.hasSecrets ? [account.credentialRef] : []), ...serviceFor(services, account).secretNames?.(account.memory) ?? []]
-      if ((await Promise.all(names.map(name => secrets.get(name)))).some(secret => !secret)) missing.push(account)
+      if ((await missingFrom(secrets, names)).length > 0) missing.push(account)
     }
     return missing
   }

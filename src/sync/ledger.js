@@ -8,19 +8,21 @@ import { Problem } from '../tools/problem'
 import { sameKey } from '../tools/qsoKey'
 import { createQueue } from '../tools/queue'
 
+import { missingFrom } from './accountValues'
 import { assess, firstLink } from './assess'
 import { createRouter, routingOf } from './routing'
 import { serviceFor } from './serviceData'
 
 const LINKS_PER_STEP = 500
 
-export function createLedger ({ db, clock, build, services }) {
+export function createLedger ({ db, clock, build, secrets, services }) {
   const inTurn = createQueue()
 
   /** All that `assess` needs to know about one account. */
   async function viewOf (account, accounts) {
     const service = serviceFor(services, account)
-    const check = await service.checker?.({ values: account.config, memory: account.memory, clock, build })
+    const lostSecrets = await missingFrom(secrets, service.secretNames?.(account.memory) ?? [])
+    const check = await service.checker?.({ values: account.config, memory: account.memory, lostSecrets, clock, build })
     return { account, service, routeOf: createRouter(account, accounts, service), check: check ?? (() => undefined) }
   }
 
