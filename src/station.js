@@ -5,6 +5,7 @@ import { createLookup } from './extensions/lookup/lookup'
 import { createBridge } from './extensions/n1mm/bridge'
 import { createRig } from './extensions/rig/rig'
 import { SERVICES } from './extensions/services'
+import { createCertificateStore } from './extensions/services/lotw/certificateStore'
 import { openDatabase } from './logbook/database'
 import { createEntry } from './logbook/entry'
 import { createFiles } from './logbook/files'
@@ -43,6 +44,7 @@ export async function openStation ({
     clock: parts.clock,
     logbook,
     sync,
+    lotw: createCertificateStore({ ...parts, accounts: sync.accounts }),
     entry: createEntry(parts),
     lookup,
     files: createFiles({ ...parts, sync, lookup }),

@@ -2,6 +2,7 @@
 // for one with a `kind` and `values`, practice prints what to type into the account form.
 
 import { createQrzXmlSimulator } from './lookup/qrzXmlSimulator'
+import { createPracticeLotw } from './lotw/practiceLotw'
 import { createServiceSimulators } from './services'
 import { CLUBLOG_APPLICATION_KEY } from './services/clublog'
 import { DXQSO_VENDOR_TOKEN } from './services/dxqso'
@@ -11,6 +12,7 @@ export const SIMULATED_BUILD = { clubLogApplicationKey: CLUBLOG_APPLICATION_KEY,
 export function createSimulators () {
   return [
     createQrzXmlSimulator(),
+    createPracticeLotw(),
     ...createServiceSimulators()
   ]
 }

@@ -6,12 +6,14 @@ import { dxqso } from './dxqso/dxqso'
 import { eqsl } from './eqsl/eqsl'
 import { EXPORT_TARGETS } from './exportTargets'
 import { hrdlog } from './hrdlog/hrdlog'
+import { lotw } from './lotw/lotw'
 import { qrz } from './qrz/qrz'
 import { qrzcq } from './qrzcq/qrzcq'
 import { wavelog } from './wavelog/wavelog'
 import { wrl } from './wrl/wrl'
 
 export const SERVICES = [
+  lotw,
   eqsl,
   clublog,
   qrz,

@@ -19,6 +19,15 @@ export const services = {
   cutOff: 'The download did not arrive whole. Try again.',
   tokenExpired: 'The token has expired. Make a new one and paste it here.',
 
+  lotw: {
+    about: "ARRL's Logbook of the World. Contacts are signed on this phone, with no login.",
+    setUp: 'Uploading needs only your certificate, which you import on the LoTW card. The website login is for downloading confirmations.',
+    fields: {
+      login: { label: 'Website username', hint: 'Only for downloads. It is not always your callsign.' },
+      password: { label: 'Website password', hint: 'Not the password of the certificate file' }
+    }
+  },
+
   wavelog: {
     ...selfHosted('Wavelog'),
     setUp: 'In Wavelog, open your user menu, then API Keys. From release 3.1, make a token (wl2_…) with the qso, station and confirmation scopes: only a token can edit and delete. Before that, make a read and write key.',

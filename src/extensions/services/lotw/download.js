@@ -21,6 +21,7 @@ const KEY_NAMES = ['STATION_CALLSIGN', 'CALL', 'QSO_DATE', 'TIME_ON', 'BAND', 'M
 
 /** Resolves to a reader of the whole report. */
 export async function fetchReport ({ http, values: { login, password } }, query) {
+  if (!password) throw badCredentials({ key: 'sync.fault.missingCredentials' })
   const text = await askSite(http, 'lotwuser/lotwreport.adi', { query: { login, password, qso_query: 1, ...query }, timeoutMs: TIMEOUT })
   if (!/<eoh>/i.test(text)) throw /password incorrect/i.test(text) ? badCredentials({ key: 'lotw.badLogin' }) : outage()
   if (!/<APP_LoTW_EOF>/i.test(text.slice(-1000))) throw outage({ key: 'services.cutOff' })
