@@ -4,9 +4,7 @@ export const lotw = {
   intro: 'Contacts are signed on this phone with your callsign certificate. In TQSL, choose Save the Callsign Certificate, and bring the .p12 file here.',
   import: 'Import certificate',
   imported: 'The certificate for {{callsign}} is ready.',
-  signable_zero: 'No contact to sign now',
-  signable_one: '{{count, number}} can be signed now',
-  signable_other: '{{count, number}} can be signed now',
+  signable: '{{count, number}} can be signed now',
   waitingGroup: '{{count, number}} waiting: {{reason}}',
   rejected: 'LoTW rejected the file, and its contacts stay queued. {{text}}',
   badLogin: 'LoTW did not accept the website login. Correct it, or leave both fields empty to upload only.',
@@ -16,9 +14,8 @@ export const lotw = {
   nothingToTest: 'Nothing was confirmed. Import a certificate to upload, or enter the website login to download.',
 
   certificate: {
-    spoken: 'Certificate for {{callsign}}, {{country}}',
-    covers: 'Contacts from {{from}} to {{to}}',
-    validUntil: 'Valid until {{day}}',
+    covers: 'Signs contacts made from {{from}} to {{to}}. Valid until {{day}}.',
+    validUntil: 'valid until {{day}}',
     noGrid: 'no default grid',
     expiring_zero: 'Expires today. Renew it in TQSL, and import the new file.',
     expiring_one: 'Expires tomorrow. Renew it in TQSL, and import the new file.',

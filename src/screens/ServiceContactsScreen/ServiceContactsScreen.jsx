@@ -1,4 +1,4 @@
-// The contacts behind one of a card's counts, grouped by reason.
+// The contacts behind one of a card's counts, grouped by reason, or those of one reason.
 
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
@@ -10,7 +10,7 @@ import { Screen } from '../../ui/Screen'
 
 import { ReasonGroup } from './ReasonGroup'
 
-export function ServiceContactsScreen ({ route: { params: { accountId, status } } }) {
+export function ServiceContactsScreen ({ route: { params: { accountId, status, reasonKey } } }) {
   const { t } = useTranslation()
   const { space } = useTheme()
   const serviceOf = useServiceOf()
@@ -19,11 +19,12 @@ export function ServiceContactsScreen ({ route: { params: { accountId, status } 
   const title = t('serviceCards.contacts.title', { name: serviceOf(account?.kind)?.name, status: t(`serviceCards.counts.${status}`) })
 
   if (!query.data) return <Screen title={title}><QueryPlacard query={query} /></Screen>
-  if (query.data.length === 0) return <Screen title={title}><Placard icon='check-all' text={t('serviceCards.contacts.none')} /></Screen>
+  const reasons = query.data.filter(reason => !reasonKey || reason.reasonKey === reasonKey)
+  if (reasons.length === 0) return <Screen title={title}><Placard icon='check-all' text={t('serviceCards.contacts.none')} /></Screen>
   return (
     <Screen title={title}>
       <Note style={{ margin: space(2) }}>{t(`serviceCards.contacts.about.${status}`)}</Note>
-      {query.data.map(reason => <ReasonGroup key={reason.reasonKey} accountId={accountId} status={status} {...reason} />)}
+      {reasons.map(reason => <ReasonGroup key={reason.reasonKey} accountId={accountId} status={status} {...reason} />)}
     </Screen>
   )
 }
