@@ -27,10 +27,13 @@ export function modeGroup (mode) {
   return GROUP_OF_MODE.get(mode) ?? 'DATA'
 }
 
+// LoTW files QPSK31 as PSK31.
+const baseSubmode = ({ submode }) => submode.replace(/^[BQ]PSK/, 'PSK')
+
 /** Whether two records can be the same contact. Services drop submodes, and LoTW may give only the group. */
 export function modesAgree (one, other) {
   if (one.mode === other.mode) {
-    return one.mode === 'SSB' || !one.submode || !other.submode || one.submode === other.submode
+    return one.mode === 'SSB' || !one.submode || !other.submode || baseSubmode(one) === baseSubmode(other)
   }
   const oneIsOnlyAGroup = GROUP_NAMES.includes(one.mode) || GROUP_NAMES.includes(other.mode)
   return oneIsOnlyAGroup && modeGroup(one.mode) === modeGroup(other.mode)
