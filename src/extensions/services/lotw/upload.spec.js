@@ -99,7 +99,8 @@ describe('what is sent again', () => {
   })
 
   it('is frozen: a change here would send every log to LoTW again', () => {
-    const frequencies = [14, 14.25, 7.0305, 14.074000000000002, 0.1375, 10489.675, 14.0741234].map(freqMHz => contactFields(contact({ freqMHz, band: null })).FREQ)
+    const spelt = freqMHz => contactFields(contact({ freqMHz, band: null })).FREQ
+    const frequencies = [14, 14.25, 7.0305, 14.074000000000002, 0.1375, 10489.675, 14.0741234].map(spelt)
 
     expect(frequencies).toEqual(['14', '14.25', '7.0305', '14.074', '0.1375', '10489.675', '14.074123'])
     expect(lotw.hashedText(contact({ band: '2m', freqMHz: 145.85, mode: 'FM', propMode: 'SAT', satName: 'iss', freqRxMHz: 437.8 })))
