@@ -26,6 +26,8 @@ export async function startNetwork (simulators) {
 
   return {
     requests,
+    /** A simulator that lists this among its hosts can be called directly, by another process. */
+    host: `127.0.0.1:${server.address().port}`,
     async send ({ url, headers, ...request }) {
       if (!simulatorFor(new URL(url).host)) throw new Error('No such host on the simulated network')
       return send({ ...request, url: `http://127.0.0.1:${server.address().port}/`, headers: { ...headers, 'x-simulated-url': new URL(url).href } })
@@ -40,7 +42,7 @@ export async function startNetwork (simulators) {
 }
 
 async function readRequest (incoming) {
-  const { 'x-simulated-url': address, ...headers } = incoming.headers
+  const { 'x-simulated-url': address = `http://${incoming.headers.host}${incoming.url}`, ...headers } = incoming.headers
   const url = new URL(address)
   const bytes = await buffer(incoming)
   const text = bytes.toString()

@@ -8,8 +8,8 @@ import { DAY, MINUTE, SECOND } from '../../tools/time'
 const COUNT = 5000
 
 it.each([
-  ['Wavelog v1', { batch: 500 }],
-  ['Wavelog v2', { batch: 500 }],
+  ['Wavelog v1', { batch: 250 }],
+  ['Wavelog v2', { batch: 250 }],
   ['Cloudlog', { batch: 100 }],
   ['DxQSO', { batch: 500 }],
   ['QRZ Logbook', { batch: 1 }],

@@ -5,7 +5,8 @@ import { join } from 'node:path'
 
 import { i18n, inWords } from '../../i18n'
 import { momentOf } from '../../mocks/services/adif'
-import { INTERFACES, openLiveApp, remoteContact } from '../../mocks/services/liveApp'
+import { INTERFACES } from '../../mocks/services/interfaces'
+import { openLiveApp, remoteContact } from '../../mocks/services/liveApp'
 import { serviceFor } from '../../sync/serviceData'
 import { HOUR, MINUTE } from '../../tools/time'
 

@@ -4,30 +4,7 @@ import { inWords } from '../../i18n'
 import { createTestClock } from '../testClock'
 import { contact, openTestApp } from '../testStation'
 
-import { createCloudlog } from './cloudlog'
-import { CLUBLOG_LOGIN, createClubLog } from './clublog'
-import { createDxqso } from './dxqso'
-import { createEqsl } from './eqsl'
-import { createHrdLog } from './hrdlog'
-import { createQrzcq } from './qrzcq'
-import { createQrzLogbook } from './qrzLogbook'
-import { createWavelog } from './wavelog'
-import { createWorldRadioLeague } from './worldRadioLeague'
-
-/** Each interface of each live service, with a way to make its simulator. */
-export const INTERFACES = {
-  'Wavelog v1': createWavelog,
-  'Wavelog v2': options => createWavelog({ recent: true, ...options }),
-  Cloudlog: createCloudlog,
-  DxQSO: createDxqso,
-  'QRZ Logbook': createQrzLogbook,
-  'Club Log REST': createClubLog,
-  'Club Log PHP': options => ({ ...createClubLog(options), values: CLUBLOG_LOGIN }),
-  eQSL: createEqsl,
-  HRDLog: createHrdLog,
-  'World Radio League': createWorldRadioLeague,
-  QRZCQ: createQrzcq
-}
+import { INTERFACES } from './interfaces'
 
 /** A contact as a service's own page would store it. */
 export const remoteContact = fields => ({ CALL: 'G0XYZ', QSO_DATE: '20260609', TIME_ON: '081500', BAND: '40m', MODE: 'CW', RST_SENT: '599', ...fields })

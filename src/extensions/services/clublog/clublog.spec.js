@@ -81,6 +81,14 @@ it('does not count a contact as sent with a test-mode token', async () => {
   expect((await app.card()).counts).toMatchObject({ due: 2, sent: 0 })
 })
 
+it('keeps a batch queued when its callsign is not on the account', async () => {
+  const app = await openLiveApp('Club Log REST', { values: { callsign: 'K9ZZ' } })
+  for (const call of ['K1AB', 'K2CD']) await app.add({ call, myCall: 'K9ZZ' })
+
+  expect(inWords((await app.syncTo()).fault.message)).toMatch(/^K9ZZ is not registered/)
+  expect((await app.card()).counts).toMatchObject({ due: 2, refused: 0 })
+})
+
 describe('the older interface', () => {
   it('is not called by a build with no application key', async () => {
     const app = await openLiveApp('Club Log PHP', { build: {} })

@@ -7,11 +7,11 @@ import { DAY, MINUTE, utcText } from '../../../tools/time'
 import { accountFault, badCredentials, outage, serviceSaid } from '../../serviceFault'
 import { adifMoment, deliverAdi, downloaded } from '../shared/incoming'
 import { added, duplicate, kept, oneByOne, refused, removed, updated } from '../shared/outcomes'
-import { adiForUpload, sqlTime } from '../shared/outgoing'
+import { sqlTime } from '../shared/outgoing'
 import { jsonIn, stopIfRateLimited, withoutMarkup } from '../shared/replies'
 
 import { blocked } from './blocking'
-import { exportedBy, HOST, recordsForUpload } from './records'
+import { adiOfEach, exportedBy, HOST } from './records'
 
 // Club Log blocks both a backlog sent one by one and a string of tiny files.
 const MOST_ONE_BY_ONE = 20
@@ -56,8 +56,8 @@ export function connectPhp ({ http, values: { callsign, email, password }, build
     return { access: 'full' }
   }
 
-  async function sendOne (record) {
-    const { status, words } = await ask('realtime.php', { form: { ...login, adif: adiForUpload([record]) } })
+  async function sendOne (adif) {
+    const { status, words } = await ask('realtime.php', { form: { ...login, adif } })
     if (status === 400) return refused(serviceSaid(words))
     if (status === 200 && /^(QSO )?OK\b/i.test(words)) return added()
     if (status === 200 && /^(Dupe|QSO Duplicate)/i.test(words)) return duplicate()
@@ -66,7 +66,7 @@ export function connectPhp ({ http, values: { callsign, email, password }, build
   }
 
   async function sendFile (records) {
-    const file = { fileName: 'upload.adi', bytes: bytesOfText(adiHeader() + adiForUpload(records)) }
+    const file = { fileName: 'upload.adi', bytes: bytesOfText(adiHeader() + records.join('')) }
     const { status, words } = await ask('putlogs.php', { multipart: { ...login, file }, timeoutMs: 5 * MINUTE })
     if (isRepeatedFile(words)) return records.map(() => duplicate())
     if (status === 200 && /accepted and queued/i.test(words)) return records.map(() => added())
@@ -74,7 +74,7 @@ export function connectPhp ({ http, values: { callsign, email, password }, build
   }
 
   async function upload (qsos) {
-    const records = await recordsForUpload(qsos)
+    const records = await adiOfEach(qsos, clock)
     return records.length > MOST_ONE_BY_ONE ? sendFile(records) : oneByOne(sendOne)(records)
   }
 

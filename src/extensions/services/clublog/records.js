@@ -1,18 +1,18 @@
 // Contacts as both of Club Log's interfaces take and give them.
 
-import { recordFromQso } from '../../../tools/adif/qsoRecord'
 import { downloaded } from '../shared/incoming'
-import { inAscii, onlyFields } from '../shared/outgoing'
+import { asciiAdiOfEach, onlyFields, standardRecord } from '../shared/outgoing'
 
 export const HOST = 'clublog.org'
 
 // What Club Log keeps. It also keeps NOTES, which are private, and takes QSLCALL as an order to rename or delete a record.
 const KEPT = 'CALL QSO_DATE TIME_ON TIME_OFF OPERATOR MODE SUBMODE BAND BAND_RX FREQ DXCC PROP_MODE RST_SENT RST_RCVD GRIDSQUARE VUCC_GRIDS SAT_NAME'.split(' ')
 
-export function recordsForUpload (qsos) {
-  const inCapitals = qso => ({ ...qso, band: qso.band.toUpperCase(), bandRx: qso.bandRx?.toUpperCase() })
-  return inAscii(qsos.map(qso => onlyFields(recordFromQso(inCapitals(qso)), name => KEPT.includes(name))))
+function recordOf (qso) {
+  return onlyFields(standardRecord({ ...qso, band: qso.band.toUpperCase(), bandRx: qso.bandRx?.toUpperCase() }), name => KEPT.includes(name))
 }
+
+export const adiOfEach = (qsos, clock) => asciiAdiOfEach(qsos, recordOf, clock)
 
 /** The export's QSL_RCVD stands for LoTW and paper cards alike, so it proves neither. */
 export const exportedBy = callsign => ({ APP_CLUBLOG_QSOID: remoteId, QSL_RCVD, QSLRDATE, ...fields }) => (

@@ -5,21 +5,25 @@ import { accountFault, badCredentials, outage, serviceSaid } from '../../service
 import { deliverAdi } from '../shared/incoming'
 import { once } from '../shared/once'
 import { added, duplicate, kept, oneIsAtFault, refused, removed, unclear, updated } from '../shared/outcomes'
-import { adiForUpload } from '../shared/outgoing'
 import { isSuccess, jsonIn, stopIfRateLimited } from '../shared/replies'
 
 import { blocked } from './blocking'
-import { exportedBy, HOST, recordsForUpload } from './records'
+import { adiOfEach, exportedBy, HOST } from './records'
 
 const ACCEPTED = { created: added, updated, duplicate }
 
-function outcomeOf ({ status, qsoid, message, test_mode: isTestMode } = {}) {
-  if (isTestMode) throw accountFault({ key: 'services.clublog.testMode' })
+const testMode = () => accountFault({ key: 'services.clublog.testMode' })
+const foreignCall = call => accountFault({ key: 'services.clublog.foreignCall', values: { call } })
+
+function outcomeOf ({ status, qsoid, message, test_mode: isTestMode }, callsign) {
+  if (isTestMode) throw testMode()
+  // A batch says this of each contact, though none of them is at fault.
+  if (status === 'rejected' && /callsign.*account/i.test(message)) throw foreignCall(callsign)
   if (status === 'rejected') return refused(serviceSaid(message))
   return ACCEPTED[status]?.(qsoid) ?? unclear()
 }
 
-export function connectRest ({ http, values: { callsign, token } }) {
+export function connectRest ({ http, values: { callsign, token }, clock }) {
   const ownLog = `/logs/${encodeURIComponent(callsign)}`
 
   /** Resolves to `{ text, body }`, or to a `refusal` if the request itself is at fault. */
@@ -28,7 +32,7 @@ export function connectRest ({ http, values: { callsign, token } }) {
     const body = jsonIn(reply.text)
     stopIfRateLimited(reply, body?.error?.details?.retry_after)
     if (reply.status === 401) throw badCredentials()
-    if (reply.status === 403) throw body?.error ? accountFault({ key: 'services.clublog.foreignCall', values: { call: callsign } }) : blocked()
+    if (reply.status === 403) throw body?.error ? foreignCall(callsign) : blocked()
     if ([400, 422].includes(reply.status) && body?.error) return { refusal: serviceSaid(body.error.message) }
     if (reply.status === 404 && body && request.method === 'DELETE') return { body: { status: 'not_found' } }
     if (!isSuccess(reply)) throw outage()
@@ -43,19 +47,19 @@ export function connectRest ({ http, values: { callsign, token } }) {
   }
 
   async function upload (qsos) {
-    const items = (await recordsForUpload(qsos)).map(record => ({ call: callsign, adif: adiForUpload([record]) }))
+    const items = (await adiOfEach(qsos, clock)).map(adif => ({ call: callsign, adif }))
     const { body, refusal } = items.length === 1 ? await ask('/qso', { json: items[0] }) : await ask('/qso/batch', { json: { qsos: items } })
     if (refusal) return oneIsAtFault(qsos, refusal)
     const results = items.length === 1 ? body && [body] : body?.results
     if (results?.length !== qsos.length) throw outage()
-    return results.map(result => outcomeOf({ test_mode: body.test_mode, ...result }))
+    return results.map(result => outcomeOf({ test_mode: body.test_mode, ...result }, callsign))
   }
 
   async function remove (copies) {
     const qsoids = copies.map(({ remoteId }) => Number(remoteId))
     const { body, refusal } = qsoids.length === 1 ? await ask(`/qso/${qsoids[0]}`, { method: 'DELETE' }) : await ask('/qso/deletions', { json: { qsoids } })
     if (refusal) return copies.map(() => kept(refusal))
-    if (body?.test_mode) throw accountFault({ key: 'services.clublog.testMode' })
+    if (body?.test_mode) throw testMode()
     return qsoids.map(id => {
       const result = qsoids.length === 1 ? body : body?.results?.find(({ qsoid }) => Number(qsoid) === id)
       if (!result?.status) throw outage()

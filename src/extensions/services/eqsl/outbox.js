@@ -1,12 +1,11 @@
 // Sending cards to eQSL. Its reply gives a count, and warnings that name no time of day and sometimes no call.
 
-import { recordFromQso } from '../../../tools/adif/qsoRecord'
 import { adiHeader } from '../../../tools/adif/writeAdi'
 import { bytesOfText } from '../../../tools/text'
 import { adifDate, MINUTE } from '../../../tools/time'
 import { outage, serviceSaid } from '../../serviceFault'
 import { added, duplicate, oneIsAtFault, refused, unclear } from '../shared/outcomes'
-import { adiForUpload, inAscii, onlyFields } from '../shared/outgoing'
+import { adiForUpload, inAscii, onlyFields, standardRecord } from '../shared/outgoing'
 
 const ON_A_CARD = ['CALL', 'QSO_DATE', 'TIME_ON', 'BAND', 'MODE', 'SUBMODE', 'FREQ', 'RST_SENT', 'PROP_MODE', 'SAT_NAME', 'SAT_MODE', 'MY_GRIDSQUARE', 'MY_CNTY', 'QSLMSG']
 
@@ -31,7 +30,7 @@ function outcomesOf (qsos, lines) {
 /** `checkLogin ()` throws if eQSL does not take the credentials. */
 export function createOutbox (site, { callsign, password, nickname, printsComment }, checkLogin) {
   function cardOf (qso) {
-    return onlyFields({ QSLMSG: printsComment ? qso.comment : undefined, ...recordFromQso(qso) }, name => ON_A_CARD.includes(name))
+    return onlyFields({ QSLMSG: printsComment ? qso.comment : undefined, ...standardRecord(qso) }, name => ON_A_CARD.includes(name))
   }
 
   return async function upload (qsos) {

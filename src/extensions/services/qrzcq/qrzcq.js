@@ -5,12 +5,12 @@ import { accountFault, badCredentials, outage, serviceSaid } from '../../service
 import { needsBandAndMode } from '../shared/checks'
 import { callsignField, tokenField } from '../shared/fields'
 import { added } from '../shared/outcomes'
-import { adiForUpload, inAscii, standardRecord } from '../shared/outgoing'
+import { asciiAdiOfEach, standardRecord } from '../shared/outgoing'
 import { isSuccess, jsonIn, stopIfRateLimited } from '../shared/replies'
 
 const HOST = 'ssl.qrzcq.com'
 
-function connect ({ http, values: { callsign, key } }) {
+function connect ({ http, values: { callsign, key }, clock }) {
   /** Resolves to QRZCQ's words if it refused. */
   async function post (adif) {
     const reply = await http({ url: `https://${HOST}/api/logupload`, json: { auth: { call: callsign, key }, data: { adif } }, timeoutMs: 5 * MINUTE })
@@ -28,7 +28,8 @@ function connect ({ http, values: { callsign, key } }) {
   }
 
   async function upload (qsos) {
-    const refusal = await post(adiForUpload(await inAscii(qsos.map(standardRecord))))
+    const records = await asciiAdiOfEach(qsos, standardRecord, clock)
+    const refusal = await post(records.join(''))
     if (refusal !== undefined) throw accountFault(serviceSaid(refusal))
     return qsos.map(() => added())
   }

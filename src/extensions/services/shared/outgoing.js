@@ -2,26 +2,40 @@
 
 import { recordFromQso } from '../../../tools/adif/qsoRecord'
 import { adiRecord } from '../../../tools/adif/writeAdi'
+import { chunked } from '../../../tools/lists'
+import { adifTime } from '../../../tools/time'
+
+const CONTACTS_PER_STEP = 200
 
 const isAscii = text => !/[^\0-\x7f]/.test(text)
 
 function mapValues (record, change) {
-  return Object.fromEntries(Object.entries(record).map(([name, value]) => [name, change(value)]))
+  const changed = {}
+  for (const name in record) changed[name] = record[name] && change(record[name])
+  return changed
 }
 
-export function onlyFields (record, isWanted) {
-  return Object.fromEntries(Object.entries(record).filter(([name, value]) => value && isWanted(name)))
+/** Empty fields are left out too. */
+export function onlyFields (record, isWanted = () => true) {
+  const wanted = {}
+  for (const name in record) {
+    if (record[name] && isWanted(name)) wanted[name] = record[name]
+  }
+  return wanted
 }
 
-/** Other programs' APP_ fields mean nothing to a service, and its own may hold ids from another logbook. */
-export const standardRecord = qso => onlyFields(recordFromQso(qso), name => !name.startsWith('APP_'))
+/** Without other programs' APP_ fields, and with the contact's time even where an import kept an impossible one for export. */
+export function standardRecord (qso) {
+  const record = onlyFields(recordFromQso(qso), name => !name.startsWith('APP_'))
+  return Object.assign(record, { TIME_ON: adifTime(qso.qsoDateTimeUtc) })
+}
 
 /**
  * ADI text with no header. Servers cut an upload at every <EOR> and <EOH> without minding lengths, and some read
  * the rest of a line after "#" as a remark. So those tags are disarmed inside values, and each field has its own line.
  */
 export function adiForUpload (records, options) {
-  const disarmed = value => value?.replace(/<(eo[rh])>/gi, '($1)')
+  const disarmed = value => value.includes('<') ? value.replace(/<(eo[rh])>/gi, '($1)') : value
   return records.map(record => adiRecord(mapValues(record, disarmed), { separator: '\n', ...options })).join('')
 }
 
@@ -30,6 +44,16 @@ export async function inAscii (records) {
   if (records.every(record => Object.values(record).every(isAscii))) return records
   const { default: anyAscii } = await import('any-ascii')
   return records.map(record => mapValues(record, anyAscii))
+}
+
+/** Each contact's ADI text in ASCII. A batch may be thousands, so the screen gets its turn in between. */
+export async function asciiAdiOfEach (qsos, recordOf, clock) {
+  const texts = []
+  for (const step of chunked(qsos, CONTACTS_PER_STEP)) {
+    if (texts.length > 0) await clock.breathe()
+    for (const record of await inAscii(step.map(recordOf))) texts.push(adiForUpload([record]))
+  }
+  return texts
 }
 
 /** ADIF's fields under lower-case names, as the JSON interfaces take them. */

@@ -24,7 +24,7 @@ export const wavelog = {
   kind: 'wavelog',
   name: 'Wavelog',
   abilities: { edit: 'resend', download: true, dropsDuplicates: true },
-  batchSize: 500,
+  batchSize: 250,
   variantOf,
   variants: { v2: { abilities: { edit: 'update', remove: true, lookUp: true, needsIds: true, updatesInPlace: true } } },
   connect: context => variantOf(context.values) === 'v2' ? connectV2(context) : connectV1(context)

@@ -79,6 +79,15 @@ describe('the first API', () => {
     expect(await app.reasonOf(qso)).toMatch(/up to 128 characters/)
   })
 
+  it('sends the contact’s time, not the impossible one that an import kept', async () => {
+    const app = await openLiveApp('Wavelog v1')
+    await app.add({ qsoDateTimeUtc: '2026-06-10T00:00:00Z', extraAdif: { TIME_ON: '2961' } })
+
+    await app.syncTo()
+
+    expect(app.server.log.all()).toMatchObject([{ TIME_ON: '000000' }])
+  })
+
   it('does not split a batch when the server fails every request', async () => {
     const app = await openLiveApp('Wavelog v1')
     for (const call of ['K1AA', 'K1BB', 'K1CC', 'K1DD']) await app.add({ call })

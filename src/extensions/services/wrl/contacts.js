@@ -44,7 +44,7 @@ export function contactOf (qso) {
     notes: clipped(qso.comment, 2000),
     theirActivities: activitiesOf({ POTA: qso.potaRef, SOTA: qso.sotaRef, WWFF: qso.wwffRef, IOTA }),
     myActivities: activitiesOf({ POTA: qso.myPotaRef, SOTA: qso.mySotaRef, WWFF: qso.myWwffRef, IOTA: MY_IOTA })
-  }, () => true)
+  })
 }
 
 /** A band comes back as a number of metres: 20, or 0.7 for 70cm. */
