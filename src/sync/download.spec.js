@@ -9,6 +9,15 @@ const at = time => ({ qsoDateTimeUtc: `2026-06-10T${time}Z` })
 const CONFIRMED = { extraAdif: { EQSL_QSL_RCVD: 'Y', EQSL_QSLRDATE: '20260611' } }
 const log = app => app.station.logbook.page({}, { oldestFirst: true })
 
+it('confirms a new contact by a claim that comes in the same download', async () => {
+  const app = await openSyncedApp()
+  app.remote.downloads = [record(), record(CONFIRMED, { claim: true })]
+
+  await app.syncFrom()
+
+  expect(await log(app)).toMatchObject([{ heldReason: null, ...CONFIRMED }])
+})
+
 it('gives a match its confirmation and nothing else, and never takes one away', async () => {
   const app = await openSyncedApp()
   await app.add({ name: 'Mine', mode: 'SSB', submode: 'USB' })

@@ -23,11 +23,17 @@ export function createMerger ({ view, clock, settings, tally }) {
   /** Resolves to the records that must wait until the whole download is known. */
   async function merge (sql, given, moreToCome) {
     const records = given.map(record => record.qso.myCall || !onlyCall ? record : { ...record, qso: { ...record.qso, myCall: onlyCall } })
+    // The operator's own records go in first, so that a claim finds the contact that came with it.
+    const unsure = await mergeAlike(sql, records.filter(({ claim }) => !claim), moreToCome)
+    return [...unsure, ...await mergeAlike(sql, records.filter(({ claim }) => claim), moreToCome)]
+  }
+
+  async function mergeAlike (sql, records, moreToCome) {
+    if (records.length === 0) return []
     const matches = await matchById(sql, records)
-    for (const group of groupedBy(records.filter(record => !matches.has(record)), matcherOf).values()) {
-      const found = await matcherOf(group[0]).match(sql, group.map(({ qso }) => qso), { moreToCome })
-      group.forEach((record, index) => matches.set(record, found[index]))
-    }
+    const unmatched = records.filter(record => !matches.has(record))
+    const found = await matcherOf(records[0]).match(sql, unmatched.map(({ qso }) => qso), { moreToCome })
+    unmatched.forEach((record, index) => matches.set(record, found[index]))
     tally.updated += await updateMatched(sql, view, records.map(record => ({ record, ...matches.get(record) })).filter(({ seq }) => seq), change())
     await insert(sql, withoutRepeats(records.filter(record => !matches.get(record))), moreToCome)
     return records.filter(record => matches.get(record) === UNSURE)
