@@ -38,16 +38,17 @@ export async function inScratchFolder (work) {
 
 /**
  * `entry` is a file that exports `run (input)` and does not import react-native. Resolves to what `run` returns or resolves to,
- * and rejects if it throws. Input and result cross as JSON.
+ * and rejects if it throws. Input and result cross as JSON. `prelude` is a script to run first, as it is.
  */
-export function runOnHermes (entry, input) {
+export function runOnHermes (entry, input, prelude = '') {
   return inScratchFolder(async folder => {
     const output = join(folder, 'bundle.js')
     await bundleWithMetro({ entry, platform: 'android', output }, '--max-workers', '1')
     const bundle = await readFile(output, 'utf8')
-    await writeFile(output, PHONE_GLOBALS + bundle.replace(ENTRY_CALL, (_, entryId) => callOf(entryId, input)))
+    await writeFile(output, PHONE_GLOBALS + prelude + bundle.replace(ENTRY_CALL, (_, entryId) => callOf(entryId, input)))
 
-    const printed = await runTool(VM, ['-w', '-O', output])
+    // The optimiser takes minutes over a prelude as large as SQLite.
+    const printed = await runTool(VM, ['-w', prelude ? '-O0' : '-O', output])
     const { result, failure } = JSON.parse(printed.trim().split('\n').at(-1))
     if (failure) throw new Error(`On Hermes: ${failure}`)
     return result

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useStation } from '../../store/hooks'
 import { hasTyping, textOf, withGiven, withoutTyped } from '../../tools/qsoDraft'
-import { readNewContact } from '../../tools/qsoForm'
+import { inputsOf, readNewContact } from '../../tools/qsoForm'
 import { detailsFor } from '../../tools/stationDetails'
 import { utcText } from '../../tools/time'
 import { Action } from '../../ui/Action'
@@ -13,19 +13,19 @@ import { utcClock } from '../../ui/formats'
 import { Note } from '../../ui/Note'
 import { usePrompts } from '../../ui/Prompts'
 import { useTask } from '../../ui/useTask'
+import { RigLink } from '../components/RigLink'
+import { useRadioDial } from '../components/useRadioDial'
 
 import { LastLogged } from './components/LastLogged'
 import { QsoForm } from './components/QsoForm'
 import { SaveButtons } from './components/SaveButtons'
 import { StationCard } from './components/StationCard'
-import { TuneAction } from './components/TuneAction'
 import { formOf } from './formContext'
 import { useFormControls } from './useFormControls'
 import { useLeaving } from './useLeaving'
 import { useLookup } from './useLookup'
 import { useNewContacts } from './useNewContacts'
 import { useNow } from './useNow'
-import { useRadioDial } from './useRadioDial'
 
 export function NewQso ({ start }) {
   const { t } = useTranslation()
@@ -38,7 +38,12 @@ export function NewQso ({ start }) {
   const reading = readNewContact(textOf(draft), now)
 
   const station = useLookup(textOf(draft).call)
-  useRadioDial(draft, desk)
+  useRadioDial({
+    // Through a satellite the radio shows the downlink, and the log wants the uplink.
+    follows: !draft.keepsDial && !textOf(draft).satName,
+    currentMode: draft.given.mode,
+    take: dial => desk.changeDraft(current => withGiven(current, inputsOf(dial)))
+  })
 
   const returnToLog = useLeaving(hasTyping(draft), async () => {
     const choices = ['discard', 'keep'].map(value => ({ value, label: t(`entry.leave.${value}`) }))
@@ -101,7 +106,7 @@ export function NewQso ({ start }) {
           ))}
         </>
       )}
-      underDial={<TuneAction onTuned={followRadio} />}
+      underDial={<RigLink freqMHz={reading.fields.freqMHz} onTuned={followRadio} />}
       underTime={('date' in draft.typed || 'time' in draft.typed) && <Action icon='clock-outline' label={t('entry.useNow')} onPress={followClock} />}
       buttons={<SaveButtons isSaving={isSaving} onSave={save} onSaveAndNext={saveAndNext} />}
     />

@@ -1,17 +1,17 @@
 // The contact being entered in Rover Mode: what it inherits, what the radio reads, and what the operator sets.
 
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { inWords } from '../../i18n'
 import { useStation } from '../../store/hooks'
-import { useRigReading } from '../../store/rig'
 import { bandAt } from '../../tools/bands'
 import { readFrequency } from '../../tools/frequencies'
-import { modeGroup, splitMode } from '../../tools/modes'
+import { splitMode } from '../../tools/modes'
 import { inputsOf, readNewContact } from '../../tools/qsoForm'
 import { usePrompts } from '../../ui/Prompts'
 import { useTask } from '../../ui/useTask'
+import { useRadioDial } from '../components/useRadioDial'
 import { useSaveContact } from '../components/useSaveContact'
 
 /** `carriedOver` is the fields that a new contact inherits. */
@@ -28,7 +28,7 @@ export function useRoverContact (carriedOver) {
   const { fields, errors, warnings } = readNewContact(inputs, clock.now())
   const change = changes => setEntered(before => ({ ...before, ...changes }))
 
-  useRadioDial(fields, change)
+  useRadioDial({ currentMode: fields.mode, take: dial => change({ ...inputsOf(dial), ...(dial.freqMHz && { band: bandAt(dial.freqMHz) ?? '' }) }) })
 
   const [save] = useTask(async () => {
     const contact = readNewContact(inputs, clock.now())
@@ -63,17 +63,4 @@ export function useRoverContact (carriedOver) {
     save,
     lastSaved
   }
-}
-
-/** The frequency and the mode each follow the radio only when it changes them, so turning the dial leaves a chosen mode alone. */
-function useRadioDial (fields, change) {
-  const { freqMHz, mode, submode } = useRigReading() ?? {}
-  const isConnected = Boolean(freqMHz)
-
-  const takeFrequency = useEffectEvent(() => change({ ...inputsOf({ freqMHz }), band: bandAt(freqMHz) ?? '' }))
-  // A radio in a data mode cannot say which: a data mode stands, and any other must be chosen anew.
-  const takeMode = useEffectEvent(() => (mode || modeGroup(fields.mode) !== 'DATA') && change({ mode: submode ?? mode ?? '' }))
-
-  useEffect(() => { if (freqMHz) takeFrequency() }, [freqMHz])
-  useEffect(() => { if (isConnected) takeMode() }, [isConnected, mode, submode])
 }
