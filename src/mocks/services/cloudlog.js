@@ -4,7 +4,7 @@ import { dashedDate, momentOf, parseRecords } from './adif'
 import { router } from './remoteLog'
 import { breaksDatabase, createSelfHosted, exportOf, failed, qslDateComplaint, rowOf, STATION_PROFILES, summaryOf } from './selfHosted'
 
-export const CLOUDLOG_KEYS = { full: 'clexamplerw0001', readOnly: 'clexamplero0001' }
+const CLOUDLOG_KEYS = { full: 'clexamplerw0001', readOnly: 'clexamplero0001' }
 
 const BACKUP = 'backup/logbook_2027_01_06_06_26_54.adi'
 const PHP_NOTICE = '<div style="border:1px solid #990000;">\n<h4>A PHP Error was encountered</h4>\n<p>Severity: 8192</p>\n</div>'
