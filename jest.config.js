@@ -53,6 +53,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/src/mocks/setUpTests.js', '<rootDir>/src/mocks/setUpScreenTests.js']
     }),
     project('browser', 'e2e/**/*.browser.js', { globalSetup: '<rootDir>/e2e/buildFirst.js' }),
+    project('package', 'e2e/*.package.js'),
     project('corpus', '**/*.corpus.js')
   ]
 }
