@@ -1,5 +1,6 @@
 // The one place where the app's parts are put together. It runs the same on a phone, in a test and in the command.
 
+import { createSpotsSource } from './extensions/feeds/spotsSource'
 import { createHttp } from './extensions/http'
 import { createLookup } from './extensions/lookup/lookup'
 import { createBridge } from './extensions/n1mm/bridge'
@@ -10,6 +11,8 @@ import { openDatabase } from './logbook/database'
 import { createEntry } from './logbook/entry'
 import { createFiles } from './logbook/files'
 import { createLogbook } from './logbook/logbook'
+import { createStatistics } from './logbook/statistics'
+import { createWorkedPlaces } from './logbook/workedPlaces'
 import { createSync } from './sync'
 import { systemClock } from './tools/clock'
 
@@ -50,6 +53,10 @@ export async function openStation ({
     files: createFiles({ ...parts, sync, lookup }),
     bridge,
     rig,
+    feeds: createSpotsSource(parts),
+    places: createWorkedPlaces(parts),
+    statistics: createStatistics(parts),
+    hasMapsKey: Boolean(build.hasMapsKey),
     async close () {
       await Promise.all([sync.stop(), bridge.close(), rig.disconnect()])
       await db.close()

@@ -24,6 +24,7 @@ export function openNodeDevice (folder) {
     storage: { getItem: settings.get, setItem: settings.set, removeItem: settings.remove },
     build: {
       clubLogApplicationKey: process.env.CLUBLOG_APPLICATION_KEY,
+      spotholeAddress: process.env.SPOTHOLE_ADDRESS,
       dxqsoVendorToken: process.env.DXQSO_VENDOR_TOKEN
     }
   }

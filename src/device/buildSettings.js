@@ -6,6 +6,7 @@ export async function readBuildSettings () {
   return {
     clubLogApplicationKey: Config.CLUBLOG_APPLICATION_KEY,
     dxqsoVendorToken: Config.DXQSO_VENDOR_TOKEN,
+    spotholeAddress: Config.SPOTHOLE_ADDRESS,
     hasMapsKey: Boolean(Config.GOOGLE_MAPS_API_KEY)
   }
 }

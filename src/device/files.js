@@ -29,14 +29,14 @@ export async function pickFile () {
 
 let clearing
 
-/** Resolves to `{ name, append (text) }`, to be given to `shareFiles`. */
+/** Resolves to `{ name, append (text, encoding) }`, to be given to `shareFiles`. Bytes are appended as 'base64'. */
 export async function createFile (name) {
   const path = `${OUTGOING_FOLDER}/${name}`
   // What earlier runs shared has been taken by now, and may be large and private.
   await (clearing ??= RNFS.mkdir(OUTGOING_FOLDER).then(() => RNFS.unlink(OUTGOING_FOLDER)))
   await RNFS.mkdir(OUTGOING_FOLDER)
   await RNFS.writeFile(path, '')
-  return { name, path, append: text => RNFS.appendFile(path, text) }
+  return { name, path, append: (text, encoding) => RNFS.appendFile(path, text, encoding) }
 }
 
 /** Resolves to false if the operator closes the share sheet without choosing. */

@@ -4,6 +4,7 @@ import { Problem } from '../tools/problem'
 
 import { BRIDGE_SCHEMA } from './schema/bridge'
 import { ENTRY_SCHEMA } from './schema/entry'
+import { EXPLORE_SCHEMA } from './schema/explore'
 import { FILES_SCHEMA } from './schema/files'
 import { QSO_SCHEMA } from './schema/qsos'
 import { SYNC_SCHEMA } from './schema/sync'
@@ -14,6 +15,7 @@ const MIGRATIONS = [
     ...ENTRY_SCHEMA,
     ...BRIDGE_SCHEMA,
     ...FILES_SCHEMA,
+    ...EXPLORE_SCHEMA,
     ...SYNC_SCHEMA
   ]
 ]

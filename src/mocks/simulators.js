@@ -1,6 +1,7 @@
 // A simulator of every service and feed, as practice mode runs them. One with a `setUp (station)` adds its own account;
 // for one with a `kind` and `values`, practice prints what to type into the account form.
 
+import { createFeedSimulators } from './feeds/feedSimulators'
 import { createQrzXmlSimulator } from './lookup/qrzXmlSimulator'
 import { createPracticeLotw } from './lotw/practiceLotw'
 import { createServiceSimulators } from './services'
@@ -13,6 +14,7 @@ export function createSimulators () {
   return [
     createQrzXmlSimulator(),
     createPracticeLotw(),
+    ...createFeedSimulators(),
     ...createServiceSimulators()
   ]
 }

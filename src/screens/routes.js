@@ -3,10 +3,11 @@
 import { AboutScreen } from './AboutScreen/AboutScreen'
 import { AccountScreen } from './AccountScreen/AccountScreen'
 import { BridgeScreen } from './BridgeScreen/BridgeScreen'
-import { FilesScreen } from './FilesScreen/FilesScreen'
 import { ExportScreen } from './ExportScreen/ExportScreen'
+import { FilesScreen } from './FilesScreen/FilesScreen'
 import { HomeTabs } from './HomeTabs'
 import { LookupSettingsScreen } from './LookupSettingsScreen/LookupSettingsScreen'
+import { QslCardScreen } from './QslCardScreen/QslCardScreen'
 import { QsoFormScreen } from './QsoFormScreen/QsoFormScreen'
 import { QsoScreen } from './QsoScreen/QsoScreen'
 import { ReviewScreen } from './ReviewScreen/ReviewScreen'
@@ -28,6 +29,7 @@ export const ROUTES = {
   Rig: RigScreen,
   Qso: QsoScreen,
   QsoForm: QsoFormScreen,
+  QslCard: QslCardScreen,
   LookupSettings: LookupSettingsScreen,
   Files: FilesScreen,
   Trash: TrashScreen,

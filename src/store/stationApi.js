@@ -7,7 +7,7 @@ import { messageOf } from '../tools/problem'
 /** An endpoint's `query` returns a function of the station. Its tags are topics. */
 export const stationApi = createApi({
   reducerPath: 'station',
-  tagTypes: ['log', 'sync', 'syncProgress', 'imports', 'lookup', 'bridge', 'rig', 'feeds'],
+  tagTypes: ['log', 'sync', 'syncProgress', 'imports', 'lookup', 'bridge', 'rig', 'feeds', 'places'],
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
   async baseQuery (read, { extra }) {

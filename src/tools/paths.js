@@ -1,12 +1,26 @@
 // Distance and bearing along the great circle between two positions.
 
-import { geoDistance } from 'd3-geo'
+import { geoDistance, geoInterpolate } from 'd3-geo'
 
 const EARTH_RADIUS_KM = 6371
-const RADIANS = Math.PI / 180
+
+export const RADIANS = Math.PI / 180
+export const EARTH_CIRCUMFERENCE_KM = 2 * Math.PI * EARTH_RADIUS_KM
+
+/** A position as d3 and GeoJSON write it. */
+export const lonLat = ({ longitude, latitude }) => [longitude, latitude]
+
+/** The same meridian, from -180 up to 180. */
+export const wrapLongitude = degrees => degrees - 360 * Math.floor((degrees + 180) / 360)
 
 export function distanceKm (from, to) {
-  return geoDistance([from.longitude, from.latitude], [to.longitude, to.latitude]) * EARTH_RADIUS_KM
+  return geoDistance(lonLat(from), lonLat(to)) * EARTH_RADIUS_KM
+}
+
+/** The position that lies a fraction of the way along the short path. */
+export function pointAlong (from, to, fraction) {
+  const [longitude, latitude] = geoInterpolate(lonLat(from), lonLat(to))(fraction)
+  return { latitude, longitude }
 }
 
 /** Degrees clockwise from true north, at the start of the short path. */

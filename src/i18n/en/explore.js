@@ -1,3 +1,141 @@
 // The map, propagation, spots, statistics and QSL cards.
 
-export const explore = {}
+export const explore = {
+  count: '{{count, number}}',
+  shareImage: 'Share image',
+  zones: { local: 'local time', utc: 'UTC' },
+  continents: { NA: 'North America', SA: 'South America', EU: 'Europe', AF: 'Africa', AS: 'Asia', OC: 'Oceania', AN: 'Antarctica' },
+  feeds: {
+    updated: 'Updated {{age}}',
+    never: 'Not fetched yet',
+    refresh: 'Refresh',
+    fetching: 'Fetching…',
+    offline: 'You are offline. Refresh once you have a connection.',
+    nothingTitle: 'Nothing fetched yet',
+    nothing: 'Refresh when you are online. The last result is kept for when you are not.',
+    tooSoon: 'The provider limits how often it may be asked. You can refresh {{when}}.',
+    refused: 'The server answered with error {{status}}. Try again later.',
+    unreadable: 'The reply could not be read. Try again later.',
+    tooBusy: 'Too many requests have come from your network. Try again later.'
+  },
+  map: {
+    layers: { grayLine: 'Gray line', aurora: 'Aurora', squares: 'Worked grids' },
+    spoken_one: 'World map with {{count}} worked place',
+    spoken_other: 'World map with {{count}} worked places',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    empty: 'Log or import a contact, and a line to it appears here.',
+    placing: 'Finding your contacts\' countries…',
+    noHome: 'Set your grid in Settings to draw lines to contacts that have no My Grid.',
+    merged: 'Nearby stations share a line. Zoom in for more.',
+    someSquares: 'There are too many squares to draw at once. Zoom in to see them all.',
+    newestOf: 'The newest {{shown}} of {{count, number}} contacts',
+    auroraFor: 'Chance of visible aurora at {{time}}',
+    auroraLevel: '{{least}}% or more'
+  },
+  propagation: {
+    segments: { Muf: 'MUF', Solar: 'Solar', Heatmap: 'Heatmap', Path: 'Path' },
+    noGridTitle: 'Where is your station?',
+    noGrid: 'Paths start from your grid. Set it under My station in Settings.',
+    openSettings: 'Open Settings'
+  },
+  muf: {
+    title: 'Estimated MUF, {{from}} to {{to}}',
+    detail: '{{mufMHz}} MHz now, at a solar flux of {{flux}}. Hours in {{zone}}.',
+    open: 'Open',
+    marginal: 'Marginal',
+    closed: 'Closed',
+    openAt: '{{band}} is open at {{hours}}',
+    neverOpen: '{{band}} does not open',
+    limits: 'An estimate by MINIMUF 3.5, good to about 4 MHz. It leaves out sporadic E and storms.'
+  },
+  solar: {
+    flux: 'SFI',
+    sunspotNumber: 'SSN',
+    aIndex: 'A',
+    kIndex: 'K',
+    xrayClass: 'X-ray',
+    title: 'DX potential',
+    detail: 'A rule of thumb from the solar flux, K and X-ray readings.',
+    band: 'Band',
+    day: 'Day',
+    night: 'Night',
+    good: 'Good',
+    fair: 'Fair',
+    poor: 'Poor'
+  },
+  heatmap: {
+    nowTitle: 'Open paths',
+    now: 'Where stations in {{square}} were heard in the hour before the update, by PSK Reporter.',
+    hoursTitle: 'Best hours to {{continent}}',
+    hours: 'WSPR reports of {{field}} over 24 hours, by UTC hour. A path tends to open at the same time each day.',
+    atHour: '{{hour}}:00 UTC',
+    atLeast: '{{least}}+',
+    none: 'No reports. Few stations near you may have been on the air.',
+    privacy: 'This sends {{square}} to PSK Reporter and {{field}} to wspr.live, but never your callsign.'
+  },
+  path: {
+    to: 'To grid or callsign',
+    example: 'Showing {{example}} until you type a place.',
+    unknown: 'Type a grid such as JO50, or a callsign with a known prefix.',
+    title: '{{from}} to {{to}}',
+    short: 'Short path',
+    long: 'Long path',
+    distance: '{{km, number}} km · {{miles, number}} mi',
+    map: 'Beam map from {{from}} to {{to}}',
+    compass: { N: 'N', E: 'E', S: 'S', W: 'W' },
+    place: 'Place',
+    sunrise: 'Sunrise',
+    sunset: 'Sunset',
+    polar: { day: 'Sun stays up', night: 'Sun stays down' },
+    credit: 'Solar flux: NOAA SWPC'
+  },
+  spots: {
+    segments: { DxCluster: 'DX cluster', Pota: 'POTA', Contests: 'Contests' },
+    by: 'de {{spotter}}',
+    stopped: 'QRT',
+    noneTitle: 'No spots',
+    none: 'Nobody has been spotted lately. Refresh in a few minutes.'
+  },
+  contests: {
+    chooseTitle: 'Choose a contest calendar',
+    offer: 'The {{name}} lists five weeks of contests. Its terms allow personal use in a calendar application only. Nothing is fetched until you choose.',
+    useOffer: 'Use WA7BNM',
+    terms: 'Read its terms',
+    address: 'Another iCalendar address',
+    useAddress: 'Use this address',
+    badAddress: 'Type the whole address, starting with https:// or webcal://.',
+    change: 'Change calendar',
+    period: '{{from}} to {{until}} UTC',
+    on: 'On now, ends {{when}}',
+    coming: 'Starts {{when}}',
+    noneTitle: 'No contests',
+    none: 'This calendar has none to come. Refresh it later, or change it.'
+  },
+  statistics: {
+    months: 'Monthly',
+    years: 'Yearly',
+    earlier: 'Earlier year',
+    later: 'Later year',
+    byBand: 'By band',
+    byMode: 'By mode',
+    other: 'Other',
+    imageTitle: '{{call}} Log {{covered}}',
+    emptyTitle: 'Nothing to count yet',
+    empty: 'Log or import some contacts, and they are charted here by band and mode.',
+    add: 'Add a contact'
+  },
+  card: {
+    title: 'QSL card',
+    theme: 'Theme',
+    themes: { sunrise: 'Sunrise', night: 'Night', forest: 'Forest', classic: 'Classic' },
+    share: 'Share PNG',
+    privacy: 'The card prints the Comment. Your private Notes are never on it.',
+    noCall: 'The card has no callsign of yours. Add one to the contact, or under My station in Settings.',
+    gone: 'This contact is no longer in the log.',
+    confirming: 'Confirming our QSO with',
+    confirmingVia: 'Confirming our QSO via {{satellite}} with',
+    columns: { date: 'Date', time: 'UTC', frequency: 'MHz', band: 'Band', mode: 'Mode', report: 'RST' },
+    greeting: 'Thanks for the contact. 73!'
+  }
+}

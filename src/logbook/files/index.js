@@ -75,7 +75,7 @@ export function createFiles ({ db, settings, clock, sync, lookup }) {
       await write(async sql => {
         await eraseSyncState(sql)
         await eraseEntryState(sql)
-        for (const table of ['qsos', 'imports', 'user_fields']) await sql(`DELETE FROM ${table}`)
+        for (const table of ['qsos', 'imports', 'user_fields', 'call_grids']) await sql(`DELETE FROM ${table}`)
       })
       // Deleted rows would otherwise stay readable in the file.
       for (const statement of ['VACUUM', 'PRAGMA wal_checkpoint(TRUNCATE)']) await db.sql(statement)

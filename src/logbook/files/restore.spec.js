@@ -38,7 +38,7 @@ async function openNewPhone () {
 
 it('accounts for every table of the database', async () => {
   const app = await openTestApp()
-  const derived = ['qso_tallies', 'revision_counter', 'link_counts', 'remote_ids', 'former_keys', 'worked_countries', 'sqlite_sequence']
+  const derived = ['call_grids', 'feed_results', 'month_tallies', 'path_tallies', 'tally_marks', 'qso_tallies', 'revision_counter', 'link_counts', 'remote_ids', 'former_keys', 'worked_countries', 'sqlite_sequence']
   const backedUp = ['qsos', 'accounts', 'links', ...Object.values(BACKUP_TABLES).map(({ name }) => name)]
   const tables = (await rowsOf(app, 'sqlite_schema')).filter(({ type }) => type === 'table').map(({ name }) => name)
 

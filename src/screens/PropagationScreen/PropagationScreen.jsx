@@ -1,10 +1,23 @@
-// The Propagation tab.
+// The Propagation tab: what is open to where, and when.
 
 import { useTranslation } from 'react-i18next'
 
 import { HomeScreen } from '../components/HomeScreen'
+import { Segments } from '../components/Segments'
+
+import { HeatmapSegment } from './components/HeatmapSegment'
+import { MufSegment } from './components/MufSegment'
+import { withMyGrid } from './components/Page'
+import { PathSegment } from './components/PathSegment'
+import { SolarSegment } from './components/SolarSegment'
+
+const SEGMENTS = { Muf: withMyGrid(MufSegment), Solar: SolarSegment, Heatmap: withMyGrid(HeatmapSegment), Path: withMyGrid(PathSegment) }
 
 export function PropagationScreen () {
   const { t } = useTranslation()
-  return <HomeScreen title={t('common.screens.Propagation')} />
+  return (
+    <HomeScreen title={t('common.screens.Propagation')} scrolls={false}>
+      <Segments segments={SEGMENTS} labelOf={name => t(`explore.propagation.segments.${name}`)} />
+    </HomeScreen>
+  )
 }

@@ -1,0 +1,3 @@
+// The preview never has a maps key, so it always draws the outline.
+
+export const GoogleMap = undefined

@@ -1,0 +1,3 @@
+// react-native-linear-gradient, as a host element.
+
+export const LinearGradient = 'LinearGradient'
