@@ -6,7 +6,7 @@ const seen = (page, text) => page.getByText(text).last().waitFor()
 
 it('acceptance check 5: a US certificate and a contact from a German grid show 1 waiting, with its reason and no error', async () => {
   const { page, press, type } = await openTestPreview({ args: ['--data', scratchFolder()] })
-  await type('My callsign', 'N0CALL')
+  await type('My call', 'N0CALL')
   await type('My Grid', 'JO62')
   await press('Start logging')
   await press('Add')

@@ -1,7 +1,7 @@
 // Logbook of the World.
 
 export const lotw = {
-  intro: 'Contacts are signed on this phone with your callsign certificate. In TQSL, choose Save the Callsign Certificate, and bring the .p12 file here.',
+  intro: 'In TQSL, choose Save the Callsign Certificate, and move the .p12 file to this phone.',
   import: 'Import certificate',
   imported: 'The certificate for {{callsign}} is ready.',
   signable: '{{count, number}} can be signed now',
@@ -14,8 +14,8 @@ export const lotw = {
   nothingToTest: 'Nothing was confirmed. Import a certificate to upload, or enter the website login to download.',
 
   certificate: {
-    covers: 'Signs contacts made from {{from}} to {{to}}. Valid until {{day}}.',
-    validUntil: 'valid until {{day}}',
+    covers: '{{country}}. Signs contacts made from {{from}} to {{to}}. Valid until {{day}}.',
+    until: 'contacts until {{day}}',
     noGrid: 'no default grid',
     expiring_zero: 'Expires today. Renew it in TQSL, and import the new file.',
     expiring_one: 'Expires tomorrow. Renew it in TQSL, and import the new file.',

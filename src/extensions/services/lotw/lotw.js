@@ -22,7 +22,7 @@ export const lotw = {
   ],
   abilities: { edit: 'resend', remove: false, download: true, dropsDuplicates: true },
   downloadNeeds: ['login', 'password'],
-  batchSize: 500,
+  batchSize: 250,
   manualFirst: true,
   confirmation: 'lotw',
   statusFields: { sent: 'LOTW_QSL_SENT', sentDate: 'LOTW_QSLSDATE' },

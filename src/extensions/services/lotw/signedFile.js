@@ -1,6 +1,9 @@
-// The text of a .tq8 file, laid out byte for byte as TQSL writes it.
+// A .tq8 file: gzipped text, laid out byte for byte as TQSL writes it.
+
+import { gzipSync } from 'fflate'
 
 import { PRODUCT } from '../../../data/product'
+import { bytesOfText } from '../../../tools/text'
 
 const IDENTITY = `${PRODUCT.programId} V${PRODUCT.version} Lib: V2.5 Config: V11.34 AllowDupes: false`
 
@@ -22,7 +25,7 @@ export function textToSign ({ station: { CALL, DXCC, ...location }, contact }) {
 }
 
 /** `certificate` is DER in base64. Each entry is `{ station, contact, signature }`, with its fields in the file's order. */
-export function signedFileText (certificate, entries) {
+export function signedFile (certificate, entries) {
   let text = `${field('TQSL_IDENT', IDENTITY)}\n${record('tCERT', field('CERT_UID', '1') + base64Field('CERTIFICATE', certificate))}`
   let [stationCount, stationText] = [0, undefined]
 
@@ -34,5 +37,6 @@ export function signedFileText (certificate, entries) {
     const signed = base64Field('SIGN_LOTW_V2.0', entry.signature, ':6') + field('SIGNDATA', textToSign(entry))
     text += record('tCONTACT', field('STATION_UID', String(stationCount)) + fields(entry.contact) + signed)
   }
-  return text
+  // Signatures do not compress, so the quickest level loses little.
+  return gzipSync(bytesOfText(text), { level: 1 })
 }

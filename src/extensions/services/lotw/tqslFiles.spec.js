@@ -14,13 +14,14 @@ import { splitMode } from '../../../tools/modes'
 
 import { openCertificateFile } from './certificateFile'
 import { contactFields, refusalOf } from './contactFields'
-import { signedFileText, textToSign } from './signedFile'
+import { lotw } from './lotw'
+import { signedFile, textToSign } from './signedFile'
 import { createSigner } from './signer'
 
 const VECTORS = JSON.parse(sample('vectors.json'))
 
-const afterFirstLine = text => text.slice(text.indexOf('\n'))
-const textOf = gzipped => afterFirstLine(gunzipSync(gzipped).toString())
+/** The first line names the program, and is not signed. */
+const textOf = gzipped => gunzipSync(gzipped).toString().replace(/^.*/, '')
 
 /** The contacts that TQSL signed, with each frequency as the input spells it. */
 function entriesOf ({ input, station, refused = [] }) {
@@ -39,9 +40,9 @@ it.each(VECTORS)("writes TQSL's file for $input", vector => {
   const sign = createSigner(secret.privateKey)
   const entries = entriesOf(vector)
 
-  const text = signedFileText(secret.certificate, entries.map(entry => ({ ...entry, signature: sign(textToSign(entry)) })))
+  const file = signedFile(secret.certificate, entries.map(entry => ({ ...entry, signature: sign(textToSign(entry)) })))
 
-  expect(afterFirstLine(text)).toBe(textOf(sample(vector.signed)))
+  expect(textOf(file)).toBe(textOf(sample(vector.signed)))
   expect(entries.filter(({ contact }) => refusalOf(contact))).toEqual([])
 })
 
@@ -51,7 +52,7 @@ it('writes the same file on Hermes', async () => {
 
   const { details, gzipped } = await runOnHermes('src/mocks/lotw/signOnHermes.js', input)
 
-  expect(textOf(Buffer.from(gzipped))).toBe(textOf(sample(vector.signed)))
+  expect(textOf(Uint8Array.from(gzipped))).toBe(textOf(sample(vector.signed)))
   expect(details).toEqual(openCertificateFile(sample(vector.certificate), '').details)
 })
 
@@ -71,7 +72,7 @@ it('signs none of what TQSL refuses, but for two contacts that it first puts in 
 
 /** Every ADIF mode and submode, with a share of the values that TQSL drops or refuses. */
 function awkwardLog (seed) {
-  const { pick, chance } = createRandom(seed)
+  const { pick } = createRandom(seed)
   const modes = Object.entries(SUBMODES_BY_MODE).flat(2).map(splitMode).filter(({ mode }) => !['DYNAMIC', 'FSK', 'JT44', 'MTONE', 'OFDM'].includes(mode))
   const oddities = [
     { freqMHz: null },
@@ -92,10 +93,10 @@ function awkwardLog (seed) {
     { bandRx: '10m' }
   ]
   const until = Date.UTC(2026, 5, 1)
-  return sampleContacts({ count: 2 * modes.length, seed, until }).map((qso, index) => ({
+  return sampleContacts({ count: lotw.batchSize, seed, until }).map((qso, index) => ({
     ...qso,
     myGrid: pick(['EN34', 'EN34', 'DM79', 'FN42']),
-    ...(index % 2 === 0 ? modes[index / 2] : chance(0.5) && pick(oddities))
+    ...(modes[index] ?? oddities[index % oddities.length])
   }))
 }
 
@@ -111,5 +112,6 @@ itWithTqsl(`uploads the very file that TQSL makes of a fresh log (SEED=${seed})`
 
   const { upfile } = await app.network.requests[0].form()
   expect(textOf(Buffer.from(await upfile.arrayBuffer()))).toBe(textOf(await signWithTqsl(writeAdi(qsos.map(recordFromQso)))))
+  expect((await app.card()).counts).toMatchObject({ due: 0, sent: app.site.contacts.length })
   expect(app.site.contacts.length).toBeGreaterThan(200)
 })

@@ -1,16 +1,13 @@
 // Signs a batch of contacts, and uploads one gzipped .tq8 file for each certificate that it needs.
 
-import { gzipSync } from 'fflate'
-
 import { chunked, groupedBy } from '../../../tools/lists'
 import { messageOf, stopIfCancelled } from '../../../tools/problem'
-import { bytesOfText } from '../../../tools/text'
 import { adifDate, adifTime, MINUTE, utcText } from '../../../tools/time'
 import { accountFault, outage } from '../../serviceFault'
 import { added, unclear, waiting } from '../shared/outcomes'
 import { withoutMarkup } from '../shared/replies'
 
-import { signedFileText, textToSign } from './signedFile'
+import { signedFile, textToSign } from './signedFile'
 import { createPlanner } from './signingPlan'
 import { askSite } from './site'
 
@@ -33,7 +30,7 @@ export async function upload ({ http, memory, secrets, clock, signal, progress }
       progress(signedCount += step.length)
       await clock.breathe()
     }
-    return signedFileText(certificate, signed)
+    return signedFile(certificate, signed)
   }
 
   for (const [certificate, entries] of groupedBy(plans.filter(plan => plan.certificate), plan => plan.certificate)) {
@@ -55,8 +52,8 @@ function fileName ({ callsign }, clock) {
   return `${callsign.replace(/\W/g, '_')}-${adifDate(now)}-${adifTime(now)}.tq8`
 }
 
-async function post (http, fileName, text) {
-  const page = await askSite(http, 'lotw/upload', { multipart: { upfile: { fileName, bytes: gzipSync(bytesOfText(text)) } }, timeoutMs: TIMEOUT })
+async function post (http, fileName, bytes) {
+  const page = await askSite(http, 'lotw/upload', { multipart: { upfile: { fileName, bytes } }, timeoutMs: TIMEOUT })
   const [, verdict] = page.match(/<!--\s*\.UPL\.\s*(accepted|rejected)\s*-->/) ?? []
   if (!verdict) throw outage()
   if (verdict === 'accepted') return

@@ -47,8 +47,8 @@ export function CertificateDialog ({ accountId, certificate, secret, onClose, ch
   )
 
   return (
-    <Modal title={`${callsign} · ${country}`} actions={actions}>
-      <Text variant='bodyMedium'>{t('lotw.certificate.covers', { from: shortDay(firstQsoDate), to: shortDay(lastQsoDate), day: shortDay(validTo) })}</Text>
+    <Modal title={callsign} actions={actions}>
+      <Text variant='bodyMedium'>{t('lotw.certificate.covers', { country, from: shortDay(firstQsoDate), to: shortDay(lastQsoDate), day: shortDay(validTo) })}</Text>
       <MyGridField
         label={t('lotw.location.grid')}
         hint={t('lotw.location.gridHint')}

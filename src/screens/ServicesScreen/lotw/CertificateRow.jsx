@@ -22,7 +22,7 @@ export function CertificateRow ({ accountId, certificate, daysLeft, hasKey }) {
   const { lotw } = useStation()
   const { confirm } = usePrompts()
   const [isOpen, setOpen] = useState(false)
-  const { callsign, country, defaultGrid, region, validTo } = certificate
+  const { callsign, country, defaultGrid, region, lastQsoDate } = certificate
 
   const [remove] = useTask(async () => {
     setOpen(false)
@@ -38,7 +38,7 @@ export function CertificateRow ({ accountId, certificate, daysLeft, hasKey }) {
       <Row
         icon='certificate-outline'
         title={`${callsign} · ${country}`}
-        value={`${location} · ${t('lotw.certificate.validUntil', { day: shortDay(validTo) })}`}
+        value={`${location} · ${t('lotw.certificate.until', { day: shortDay(lastQsoDate) })}`}
         trailing={<Icon source='pencil-outline' size={iconSize} color={colors.onSurfaceVariant} />}
         onPress={() => setOpen(true)}
       />

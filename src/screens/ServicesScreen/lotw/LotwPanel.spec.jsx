@@ -74,7 +74,7 @@ it('asks for the password and the location, says what is wrong with each, and le
   await press('Minnesota', 'radio')
   await press('Save')
 
-  expect(await screen.findByText('EN34jx, MN · valid until 10 Jan 2045')).toBeOnTheScreen()
+  expect(await screen.findByText('EN34jx, MN · contacts until 30 Jun 2026')).toBeOnTheScreen()
   expect(await station.sync.accounts.list()).toHaveLength(1)
   expect(readdirSync(RNFS.CachesDirectoryPath, { recursive: true, withFileTypes: true }).filter(entry => entry.isFile())).toEqual([])
 })
