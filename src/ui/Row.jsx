@@ -5,12 +5,15 @@ import { Icon, Switch, Text, TouchableRipple, useTheme } from 'react-native-pape
 
 import { useStyles } from '../styles/useStyles'
 
+// Beyond this the words need the icon's room, or a callsign breaks in two on a small phone.
+const LARGEST_SCALE_WITH_ICON = 1.6
+
 export function Row ({ icon, title, value, trailing, onPress, ...props }) {
   const styles = useStyles(stylesFor)
-  const { colors, iconSize } = useTheme()
+  const { colors, iconSize, fontScale } = useTheme()
   const content = (
     <View style={styles.row}>
-      {Boolean(icon) && <Icon source={icon} size={iconSize} color={colors.onSurfaceVariant} />}
+      {Boolean(icon) && fontScale <= LARGEST_SCALE_WITH_ICON && <Icon source={icon} size={iconSize} color={colors.onSurfaceVariant} />}
       <View style={styles.words}>
         <Text variant='bodyLarge'>{title}</Text>
         {Boolean(value) && <Text variant='bodyMedium' style={styles.value}>{value}</Text>}
