@@ -11,6 +11,7 @@ import { qsoFromRecord, recordFromQso } from '../../../tools/adif/qsoRecord'
 import { readAdi } from '../../../tools/adif/readAdi'
 import { writeAdi } from '../../../tools/adif/writeAdi'
 import { splitMode } from '../../../tools/modes'
+import { DAY } from '../../../tools/time'
 
 import { openCertificateFile } from './certificateFile'
 import { contactFields, refusalOf } from './contactFields'
@@ -75,6 +76,7 @@ function awkwardLog (seed) {
   const { pick } = createRandom(seed)
   const modes = Object.entries(SUBMODES_BY_MODE).flat(2).map(splitMode).filter(({ mode }) => !['DYNAMIC', 'FSK', 'JT44', 'MTONE', 'OFDM'].includes(mode))
   const oddities = [
+    { qsoDateTimeUtc: '2010-04-30T23:59:59Z' },
     { freqMHz: null },
     { freqMHz: 144.174 },
     { band: null },
@@ -93,7 +95,7 @@ function awkwardLog (seed) {
     { bandRx: '10m' }
   ]
   const until = Date.UTC(2026, 5, 1)
-  return sampleContacts({ count: lotw.batchSize, seed, until }).map((qso, index) => ({
+  return sampleContacts({ count: lotw.batchSize, seed, until, spanMs: 3000 * DAY }).map((qso, index) => ({
     ...qso,
     myGrid: pick(['EN34', 'EN34', 'DM79', 'FN42']),
     ...(modes[index] ?? oddities[index % oddities.length])
