@@ -4,7 +4,7 @@ import uuid from 'react-native-uuid'
 
 import { qsoFromRecord } from '../../tools/adif/qsoRecord'
 import { timeOf } from '../../tools/adif/values'
-import { gainedConfirmations } from '../../tools/confirmations'
+import { confirmationsOf, gainedConfirmations } from '../../tools/confirmations'
 import { chunked } from '../../tools/lists'
 import { HELD_FIELD } from '../../tools/qsoFields'
 import { matcherForLog, UNSURE } from '../matching'
@@ -66,7 +66,7 @@ function contactsIn (entries, report) {
 async function merge (run, qsos, moreToCome) {
   const matches = await run.matcher.match(run.sql, qsos, { moreToCome })
   await add(run, qsos.filter((_, index) => !matches[index]))
-  await meet(run, qsos.map((qso, index) => ({ qso, seq: matches[index]?.seq })).filter(({ seq }) => seq))
+  await meet(run, qsos.map((qso, index) => ({ qso, seq: matches[index]?.seq, deleted: matches[index]?.deleted })).filter(({ seq }) => seq))
   return qsos.filter((_, index) => matches[index] === UNSURE)
 }
 
@@ -82,13 +82,13 @@ async function add ({ sql, report, change }, qsos) {
   report.added += qsos.length
 }
 
-/** `pairs` are `{ qso, seq }`: a contact of the file, and the stored one that it is. */
+/** `pairs` are `{ qso, seq, deleted }`: a contact of the file, and the stored one that it is. */
 async function meet ({ sql, report, revivedIds, change }, pairs) {
-  if (pairs.length === 0) return
-  const storedBySeq = new Map((await qsosBySeq(sql, pairs.map(({ seq }) => seq))).map(stored => [stored.seq, stored]))
+  const mayChange = pairs.filter(({ qso, deleted }) => deleted || confirmationsOf(qso).length > 0)
+  const storedBySeq = new Map((await qsosBySeq(sql, mayChange.map(({ seq }) => seq))).map(stored => [stored.seq, stored]))
   const inTrash = []
 
-  for (const { qso, seq } of pairs) {
+  for (const { qso, seq } of mayChange) {
     const stored = storedBySeq.get(seq)
     const gained = gainedConfirmations(stored, qso)
     if (stored.purgedAt) {

@@ -3,14 +3,17 @@
 const FIELD = /^([^<>:\r\n]+):(\d+)(?::([^<>:]*))?$/
 const MARKER = /^(EOR|EOH|APP_LOTW_EOF)$/i
 
-/** A field's tag is `{ name, length, type }`. A marker, such as EOR, has the length -1. */
+/** A marker, such as EOR, has the length -1. */
 function parseTag (inside) {
   if (MARKER.test(inside)) return { name: inside.toUpperCase(), length: -1, type: '' }
   const [, name, length, type = ''] = FIELD.exec(inside) ?? []
   return name?.trim() ? { name: name.trim().toUpperCase(), length: Number(length), type: type.toUpperCase() } : undefined
 }
 
-/** `seek (from)` returns the next tag, and leaves its bounds in `start` and `end`. With none left, both are the text's end. */
+/**
+ * `seek (from)` returns the next `{ name, length, type, spelling }`, always the same object for the same spelling,
+ * and leaves its bounds in `start` and `end`. With none left, both are the text's end.
+ */
 export function createTagFinder (text) {
   // A log spells the same few hundred tags over and over.
   const known = new Map()
@@ -21,8 +24,8 @@ export function createTagFinder (text) {
     while (open >= 0) {
       const close = text.indexOf('>', open)
       if (close < 0) break
-      const inside = text.slice(open + 1, close)
-      const tag = known.get(inside) ?? learn(inside)
+      const spelling = text.slice(open, close + 1)
+      const tag = known.get(spelling) ?? learn(spelling)
       if (tag) {
         finder.start = open
         finder.end = close + 1
@@ -35,10 +38,10 @@ export function createTagFinder (text) {
     return undefined
   }
 
-  function learn (inside) {
-    const tag = parseTag(inside)
-    if (tag) known.set(inside, tag)
-    return tag
+  function learn (spelling) {
+    const parsed = parseTag(spelling.slice(1, -1))
+    if (parsed) known.set(spelling, { ...parsed, spelling, follower: undefined, field: undefined })
+    return known.get(spelling)
   }
 
   return finder
