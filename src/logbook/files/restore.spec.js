@@ -1,9 +1,11 @@
+import { readFileSync } from 'node:fs'
+
 import Papa from 'papaparse'
 
 import { createFakeService } from '../../mocks/fakeService'
 import { sampleContacts } from '../../mocks/sampleLog'
 import { openSyncedApp } from '../../mocks/syncedApp'
-import { adiOf, backupOf, importInto, storedContacts } from '../../mocks/testFiles'
+import { adiOf, backupOf, exportOf, importInto, storedContacts } from '../../mocks/testFiles'
 import { contact, openTestApp } from '../../mocks/testStation'
 import { MINUTE } from '../../tools/time'
 import { cacheCallsigns } from '../callsignCache'
@@ -71,6 +73,22 @@ describe.each(['json', 'csv'])('a %s backup', format => {
     expect(await fresh.station.sync.accounts.update(old.account.id, { values: { token: 'hunter2' } })).toMatchObject({ autoSync: false })
     expect(await fresh.station.sync.upload(old.account.id)).toMatchObject({ sent: 0 })
     expect(fresh.remote.calls).toEqual([])
+  })
+
+  it('of format 1 opens whole in this release', async () => {
+    const app = await openNewPhone()
+    const { logbook, sync, lookup, files } = app.station
+
+    expect(await importInto(app, readFileSync(`src/mocks/files/backup-format-1.${format}`))).toMatchObject({ added: 3, inTrash: 1 })
+    expect(await logbook.page({}, { oldestFirst: true })).toMatchObject([
+      { ...contact(), name: 'José 📻', comment: '=1+1', notes: 'two\n"lines"', stx: 7, extraAdif: { VOLTS: '12.7', LOTW_QSL_RCVD: 'Y' } },
+      { call: 'K4GH', myGrid: 'FN54' },
+      { call: 'K5IJ', heldReason: 'claim' }
+    ])
+    expect((await storedContacts(app)).filter(({ purgedAt }) => purgedAt)).toMatchObject([{ call: 'K2CD' }])
+    expect(await sync.overview()).toMatchObject([{ cursor: 2, memory: { certificates: [{ dxcc: 291 }] }, counts: { sent: 1, due: 1 } }])
+    expect([app.settings.get(), await lookup.cacheSize(), await files.pastImports()]).toMatchObject([{ theme: 'dark' }, { callsigns: 1 }, [{ added: 4 }]])
+    expect(await exportOf(app)).toContain('<USERDEF1:5:N>VOLTS')
   })
 
   it('changes nothing when it is restored where it was made', async () => {
