@@ -107,5 +107,30 @@ export const tips = {
     'Merge joins a download to the contact near it, which gains its confirmations.',
     'An eQSL card is only the other station’s claim. Keep it only if you made the contact.',
     'Discard deletes nothing at the service, and the record is not downloaded again.'
+  ],
+  Map: [
+    'Tap a station’s dot to see the contacts that you made there.',
+    'The gray line is dawn and dusk, when the low bands often reach furthest.',
+    'Worked grids draws each square that you have worked at its real size.',
+    'The Aurora layer is NOAA’s forecast. Paths across it often fade.',
+    'A contact without a grid is placed by its callsign’s country.'
+  ],
+  Propagation: [
+    'The MUF is the highest frequency that a path should carry. The band just below it is often the best.',
+    'Type a callsign in place of a grid to forecast the path to its country.',
+    'Solar rates each band for day and night, from the solar flux, K and X-ray readings.',
+    'Heatmap shows where stations near you were really heard, by PSK Reporter and WSPR.',
+    'Path gives the short and the long bearing. Its shared image is in UTC, while the screen keeps local time.'
+  ],
+  Spots: [
+    'Tap a spot to open New QSO with its callsign and frequency filled in.',
+    'Tap a contest to start a contact with its name as the contest ID.',
+    'Offline, the last list is still here, with its age.',
+    'Contests can read any calendar that has an iCalendar address.'
+  ],
+  Statistics: [
+    'Yearly sets all your years side by side. Monthly steps through one year at a time.',
+    'Share image makes one picture of both charts, headed with your callsign.',
+    'Contacts that are held for review or in the trash are not counted.'
   ]
 }
