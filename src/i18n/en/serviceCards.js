@@ -30,7 +30,7 @@ export const serviceCards = {
     account: 'Check the account',
     readOnly: 'Downloads only',
     question: 'Needs your answer',
-    failing: 'Will try again',
+    failing: 'The last try failed',
     due: '{{count, number}} to send',
     refused: '{{count, number}} refused',
     waiting: '{{count, number}} waiting',
@@ -48,8 +48,8 @@ export const serviceCards = {
   syncFrom: 'Sync FROM',
   switchOn: 'Switch on',
   retry: {
-    outage: 'Unsent contacts stay queued. Sync again to retry.',
-    outageAuto: 'Unsent contacts stay queued, and Auto Sync will retry.',
+    outage: 'The next sync retries what is queued.',
+    outageAuto: 'Auto Sync will retry what is queued.',
     rateLimit: 'Try again after {{time}}.'
   },
   progress: {
@@ -131,7 +131,6 @@ export const serviceCards = {
     asks: 'Its card has a question for you.'
   },
   form: {
-    optional: '{{label}} (optional)',
     chooseAfterTest: 'Test to see the choices',
     notChosen: 'Not chosen',
     secretsNote: 'Passwords and keys are kept in this phone\'s secure store.',

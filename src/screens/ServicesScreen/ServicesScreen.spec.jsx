@@ -79,7 +79,7 @@ it('shows a retry message after an outage, and "Check credentials" after a refus
   const { remote } = await renderCards()
   remote.before = () => { throw outage() }
   await press('Sync TO, Stand-in')
-  await screen.findByText(/stay queued. Sync again to retry/)
+  await screen.findByText(/The next sync retries what is queued/)
   expect(screen.getByRole('button', { name: '1 pending, Stand-in' })).toBeTruthy()
 
   remote.before = () => { throw badCredentials() }

@@ -22,7 +22,7 @@ export function ActivationRow () {
       title={t('exporting.activation.title')}
       value={t('exporting.activation.detail', { references: references.join(', '), day: shortDay(day) })}
       trailing={<Icon source='chevron-right' size={iconSize} />}
-      style={{ backgroundColor: colors.primaryContainer }}
+      style={{ backgroundColor: colors.secondaryContainer }}
       onPress={() => navigate('Export', { kinds, choice: { from: day, to: day } })}
     />
   )
