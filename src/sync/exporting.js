@@ -1,24 +1,21 @@
 // Sync by file: lists what an export would hold, writes it, and counts its contacts as sent once it has been handed over.
 
 import { changeAccount } from '../logbook/accountStore'
-import { linksOfAccount } from '../logbook/linkStore'
-import { qsoPage, qsosBySeq } from '../logbook/qsoReads'
+import { qsosBySeq } from '../logbook/qsoReads'
 import { recordFromQso } from '../tools/adif/qsoRecord'
 import { adiHeader, adiRecord } from '../tools/adif/writeAdi'
 import { CONFIRMATION_CHANNELS } from '../tools/confirmations'
 import { chunked, distinct } from '../tools/lists'
 import { outgoing } from '../tools/outgoing'
 import { stopIfCancelled } from '../tools/problem'
-import { referencesOf } from '../tools/references'
-import { adifDate, DAY, utcText } from '../tools/time'
+import { adifDate, utcText } from '../tools/time'
 
-import { DUE } from './assess'
 import { createChoice, dayOf } from './exportChoice'
+import { latestActivation } from './latestActivation'
 import { serviceFor } from './serviceData'
 
 const CONTACTS_PER_STEP = 250
 const EXAMPLES_PER_WARNING = 50
-const RECENT = { days: 7, contacts: 200 }
 
 /** A request is `{ kind, accountId, choice }`. An export target has one account at most, so only a live service needs `accountId`. */
 export function createExporting (parts, { accounts, decisions, withStatusFields }) {
@@ -59,10 +56,14 @@ export function createExporting (parts, { accounts, decisions, withStatusFields 
   }
 
   /** Resolves to the request with its `files`, each `{ name, count, warnings }`. A warning is `{ message, count, examples }`. */
-  async function plan (request, { signal } = {}) {
+  async function plan (request, { signal, onProgress = () => {} } = {}) {
     const planned = { ...request, at: clock.now() }
     const listed = new Map()
-    await eachBatchOfFiles(planned, signal, files => files.forEach(file => listed.set(file.name, withBatch(listed.get(file.name), file))))
+    let found = 0
+    await eachBatchOfFiles(planned, signal, (files, delivered) => {
+      for (const file of files) listed.set(file.name, withBatch(listed.get(file.name), file))
+      onProgress(found += delivered.length)
+    })
     return { ...planned, files: Array.from(listed.values()) }
   }
 
@@ -86,7 +87,7 @@ export function createExporting (parts, { accounts, decisions, withStatusFields 
             onProgress(written += step.length)
           }
         }
-        delivered.forEach(qso => note(delivery, qso))
+        delivered.forEach(qso => addTo(delivery, qso))
       })
       files.push(...opened.values())
       if (opened.size > 0) deliveries.push({ ...delivery, fileCount: opened.size })
@@ -119,24 +120,7 @@ export function createExporting (parts, { accounts, decisions, withStatusFields 
     await (await open(request)).eachChosen(request.choice, qsos => decisions.markSent(id, qsos, null))
   }
 
-  /** The newest recent activation that some program has not been given: `{ day, references, kinds }`. */
-  async function latestActivation () {
-    const from = utcText(clock.now() - RECENT.days * DAY).slice(0, 10)
-    const recent = (await qsoPage(db.sql, { from }, { limit: RECENT.contacts })).filter(qso => !qso.heldReason)
-    const unsent = []
-    for (const { kind, activations } of services.filter(service => service.activations)) {
-      const { account } = await open({ kind })
-      const made = recent.filter(activations.includes)
-      const links = account && await linksOfAccount(db.sql, account.seq, made.map(({ seq }) => seq))
-      const newest = made.find(({ seq }) => !links || DUE.includes(links.get(seq)?.status))
-      if (newest) unsent.push({ kind, day: dayOf(newest), references: referencesOf(newest, activations.program, 'mine') })
-    }
-    const day = unsent.map(({ day }) => day).sort().pop()
-    const latest = unsent.filter(found => found.day === day)
-    return day && { day, kinds: latest.map(({ kind }) => kind), references: latest.flatMap(({ references }) => references) }
-  }
-
-  return { plan, write, markDelivered, markNotDelivered, markAlreadyThere, latestActivation }
+  return { plan, write, markDelivered, markNotDelivered, markAlreadyThere, latestActivation: () => latestActivation(parts) }
 }
 
 /** What a live service's own website takes, for when it cannot be reached from here. */
@@ -154,7 +138,7 @@ function withBatch (listed = { count: 0, warnings: [] }, { name, qsos, warnings 
 }
 
 /** The days that a delivery spans let it be found again without reading the whole log. */
-function note ({ revisions, dates }, qso) {
+function addTo ({ revisions, dates }, qso) {
   const day = dayOf(qso)
   revisions.set(qso.seq, qso.revision)
   if (!(dates.from <= day)) dates.from = day

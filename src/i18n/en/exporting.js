@@ -36,7 +36,9 @@ export const exporting = {
   activation: { title: 'Export your activation', detail: '{{references}} on {{day}}' },
   scopes: { new: 'New and changed', all: 'Everything', last: 'Last export' },
   anyDate: 'Any date',
+  listing: '{{count, number}} contacts found so far',
   nothing: {
+    due: 'No contact is pending.',
     new: 'Nothing is new or changed. Choose Everything to export contacts again.',
     all: 'No contact in this choice concerns {{name}}.',
     last: 'The contacts of the last export are no longer in the log.'

@@ -46,6 +46,7 @@ export const serviceCards = {
   },
   syncTo: 'Sync TO',
   syncFrom: 'Sync FROM',
+  downloadNeedsLogin: 'Downloads need your login. Enter it here.',
   switchOn: 'Switch on',
   retry: {
     outage: 'The next sync retries what is queued.',
@@ -132,6 +133,7 @@ export const serviceCards = {
   },
   form: {
     chooseAfterTest: 'Test to see the choices',
+    hasProblems: 'Correct the marked fields.',
     notChosen: 'Not chosen',
     secretsNote: 'Passwords and keys are kept in this phone\'s secure store.',
     calls: 'Own callsigns (optional)',

@@ -48,11 +48,12 @@ function AccountForm ({ service, account, savedValues }) {
   const styles = useStyles(stylesFor)
   const form = useAccountForm(service, account, savedValues)
   const { found, problems } = form
+  const fault = Object.keys(problems).length > 0 ? { key: 'serviceCards.form.hasProblems' } : found?.fault?.message
 
   // Above the buttons, where the keyboard cannot hide it.
   const footer = (
     <>
-      {found && <View style={styles.result}>{found.fault ? <Note tone='error'>{inWords(found.fault.message)}</Note> : <TestResult {...found} />}</View>}
+      {(fault || found) && <View style={styles.result}>{fault ? <Note tone='error'>{inWords(fault)}</Note> : <TestResult {...found} />}</View>}
       <ActionBar>
         <Action mode='outlined' label={t('serviceCards.test.action')} loading={form.isTesting} onPress={form.test} />
         <Action mode='contained' label={t('common.save')} loading={form.isSaving} onPress={form.save} />

@@ -6,13 +6,16 @@ import { useTranslation } from 'react-i18next'
 import { useServiceOf } from '../../store/sync'
 import { Action } from '../../ui/Action'
 import { ActionBar } from '../../ui/ActionBar'
-import { QueryPlacard } from '../../ui/Placard'
+import { Placard, QueryPlacard } from '../../ui/Placard'
 import { Screen } from '../../ui/Screen'
 
 import { ChoiceBar } from './components/ChoiceBar'
 import { TargetFiles } from './components/TargetFiles'
 import { useDelivery } from './useDelivery'
 import { usePlans } from './usePlans'
+
+// Fewer are listed too fast for a running count to be read.
+const MANY = 1000
 
 /** `accountId` is for a live service, whose pending contacts go into one plain file. */
 export function ExportScreen ({ route: { params: { kinds, accountId, choice: firstChoice } } }) {
@@ -34,8 +37,10 @@ export function ExportScreen ({ route: { params: { kinds, accountId, choice: fir
 
   return (
     <Screen title={title} footer={footer}>
-      <ChoiceBar choice={choice} offersLast={firstChoice?.scope === 'last'} onChange={setChoice} />
-      {!query.plans && <QueryPlacard query={query} />}
+      {!accountId && <ChoiceBar choice={choice} offersLast={firstChoice?.scope === 'last'} onChange={setChoice} />}
+      {!query.plans && (query.found > MANY && !query.error
+        ? <Placard icon='file-search-outline' text={t('exporting.listing', { count: query.found })} />
+        : <QueryPlacard query={query} />)}
       {query.plans?.map(plan => (
         <TargetFiles
           key={plan.kind}

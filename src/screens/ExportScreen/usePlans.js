@@ -10,16 +10,18 @@ import { messageOf } from '../../tools/problem'
 export function usePlans (requests) {
   const { exports } = useStation().sync
   const [round, setRound] = useState(0)
+  const [found, setFound] = useState(0)
   const [outcome, setOutcome] = useState({})
 
   useFocusEffect(useCallback(() => {
     const controller = new AbortController()
     const settle = result => controller.signal.aborted || setOutcome({ ...result, requests, round })
-    Promise.all(requests.map(request => exports.plan(request, { signal: controller.signal })))
+    setFound(0)
+    Promise.all(requests.map(request => exports.plan(request, { signal: controller.signal, onProgress: setFound })))
       .then(plans => settle({ plans }), error => settle({ error: messageOf(error) }))
     return () => controller.abort()
   }, [exports, requests, round]))
 
   const isCurrent = outcome.requests === requests && outcome.round === round
-  return { ...(isCurrent && outcome), refetch: () => setRound(round + 1) }
+  return { ...(isCurrent && outcome), found, refetch: () => setRound(round + 1) }
 }

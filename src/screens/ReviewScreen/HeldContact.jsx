@@ -10,7 +10,7 @@ import { useServiceOf } from '../../store/sync'
 import { useStyles } from '../../styles/useStyles'
 import { Action, ActionRow } from '../../ui/Action'
 import { useTask } from '../../ui/useTask'
-import { Panel } from '../components/Panel'
+import { Card } from '../components/Card'
 import { QsoRow } from '../components/QsoRow'
 
 export function HeldContact ({ held, near }) {
@@ -29,7 +29,7 @@ export function HeldContact ({ held, near }) {
   const apart = near && moment(near.qsoDateTimeUtc).from(held.qsoDateTimeUtc, true)
 
   return (
-    <Panel name={held.call}>
+    <Card name={held.call}>
       <Text variant='titleSmall' style={styles.reason}>{t(`serviceCards.review.reasons.${held.heldReason === 'claim' ? 'claim' : 'near'}`)}</Text>
       <Text variant='labelMedium' style={styles.caption}>{t(source ? 'serviceCards.review.downloadedFrom' : 'serviceCards.review.downloaded', { name: source?.name })}</Text>
       <QsoRow withDay qso={held} onPress={open} />
@@ -40,7 +40,7 @@ export function HeldContact ({ held, near }) {
         {button('keep', 'outlined')}
         {near && button('merge', 'contained')}
       </ActionRow>
-    </Panel>
+    </Card>
   )
 }
 

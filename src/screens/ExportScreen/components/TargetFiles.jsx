@@ -7,7 +7,7 @@ import { Text } from 'react-native-paper'
 import { useStyles } from '../../../styles/useStyles'
 import { Action, ActionRow } from '../../../ui/Action'
 import { Note } from '../../../ui/Note'
-import { Panel, PanelPart } from '../../components/Panel'
+import { Card, CardPart } from '../../components/Card'
 
 import { FileRow } from './FileRow'
 
@@ -22,12 +22,12 @@ export function TargetFiles ({ service, plan: { files, choice }, onShare, onAlre
   const hidden = Math.min(files.length - shown, FILES_AT_A_TIME)
 
   return (
-    <Panel name={name}>
+    <Card name={name}>
       <Text role='heading' variant='titleMedium' style={styles.name}>{name}</Text>
       {files.slice(0, shown).map(file => <FileRow key={file.name} {...file} />)}
-      <PanelPart>
+      <CardPart>
         {hidden > 0 && <Action label={t('exporting.moreFiles', { count: hidden })} onPress={() => setShown(shown + hidden)} />}
-        {files.length === 0 && <Text variant='bodyLarge'>{t(`exporting.nothing.${choice.scope}`, { name })}</Text>}
+        {files.length === 0 && <Text variant='bodyLarge'>{t(`exporting.nothing.${type === 'live' ? 'due' : choice.scope}`, { name })}</Text>}
         {files.length === 0 && choice.scope === 'all' && service.activations && <Note>{t('exporting.needsReference')}</Note>}
         <Note>{t(type === 'export' ? `services.${kind}.setUp` : 'exporting.liveHowTo')}</Note>
         {files.length > 0 && (onShare || onAlreadyThere) && (
@@ -36,8 +36,8 @@ export function TargetFiles ({ service, plan: { files, choice }, onShare, onAlre
             {onAlreadyThere && <Action label={t('exporting.alreadyThere')} onPress={onAlreadyThere} />}
           </ActionRow>
         )}
-      </PanelPart>
-    </Panel>
+      </CardPart>
+    </Card>
   )
 }
 

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { useRunningQuery } from '../../../store/sync'
 import { Action, ActionRow } from '../../../ui/Action'
 import { Note } from '../../../ui/Note'
-import { PanelPart } from '../../components/Panel'
+import { usePrompts } from '../../../ui/Prompts'
+import { CardPart } from '../../components/Card'
 import { accountLabel, tallyInWords } from '../../components/syncWords'
 import { PANELS } from '../panels'
 import { standingOf } from '../standing'
@@ -23,6 +24,7 @@ import { ServiceHeading } from './ServiceHeading'
 export function AccountPart ({ service, account, name }) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const { notify } = usePrompts()
   const { run } = useRunningQuery(undefined, { selectFromResult: ({ data }) => ({ run: data?.[account.id] }) })
   const actions = useAccountActions(account, name)
   const { Panel } = PANELS[service.kind] ?? {}
@@ -30,6 +32,11 @@ export function AccountPart ({ service, account, name }) {
   const { name: standing, count, ...look } = standingOf(account)
 
   const edit = () => navigate('Account', { kind, accountId })
+  function download () {
+    if (canDownload) return actions.download()
+    notify(t('serviceCards.downloadNeedsLogin'))
+    edit()
+  }
   const button = (key, props) => {
     const action = t(`serviceCards.${key}`)
     return <Action compact label={action} aria-label={t('serviceCards.for', { action, name })} style={{ flexGrow: 1 }} {...props} />
@@ -46,7 +53,7 @@ export function AccountPart ({ service, account, name }) {
       <ServiceHeading isInUse service={service} label={accountLabel(account)} trailing={<MoreActions name={name} actions={more} />}>
         <Note {...look}>{t(`serviceCards.standing.${standing}`, { count })}</Note>
       </ServiceHeading>
-      <PanelPart>
+      <CardPart>
         {enabled
           ? (
               <>
@@ -57,7 +64,7 @@ export function AccountPart ({ service, account, name }) {
                 {!run && (
                   <ActionRow>
                     {button('syncTo', { mode: 'contained', icon: 'upload', disabled: account.accessLevel === 'readOnly', onPress: actions.upload })}
-                    {account.abilities.download && button('syncFrom', { mode: 'contained-tonal', icon: 'download', onPress: canDownload ? () => actions.download() : edit })}
+                    {account.abilities.download && button('syncFrom', { mode: 'contained-tonal', icon: 'download', onPress: download })}
                     {button('test.action', { mode: 'outlined', onPress: actions.test })}
                   </ActionRow>
                 )}
@@ -66,7 +73,7 @@ export function AccountPart ({ service, account, name }) {
               </>
             )
           : <ActionRow>{button('switchOn', { mode: 'outlined', onPress: () => actions.set({ enabled: true }) })}</ActionRow>}
-      </PanelPart>
+      </CardPart>
       {enabled && <AutoSyncRow service={service} account={account} name={name} run={run} onChange={autoSync => actions.set({ autoSync })} />}
       {actions.dialog}
     </>

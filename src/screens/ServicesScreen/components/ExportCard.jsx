@@ -9,7 +9,7 @@ import { timeAgo } from '../../../ui/formats'
 import { Note } from '../../../ui/Note'
 import { usePrompts } from '../../../ui/Prompts'
 import { useTask } from '../../../ui/useTask'
-import { Panel, PanelPart } from '../../components/Panel'
+import { Card, CardPart } from '../../components/Card'
 
 import { MoreActions } from './MoreActions'
 import { ServiceHeading } from './ServiceHeading'
@@ -41,9 +41,9 @@ export function ExportCard ({ service, account: { id, counts, lastExport } }) {
   })
 
   return (
-    <Panel name={name}>
+    <Card name={name}>
       <ServiceHeading isInUse service={service} detail={t(counts.due > 0 ? 'exporting.due' : 'exporting.settled', { count: counts.due })} trailing={<MoreActions name={name} actions={more} />} />
-      <PanelPart>
+      <CardPart>
         <ActionRow>
           <Action
             mode={counts.due > 0 ? 'contained' : 'outlined'}
@@ -56,7 +56,7 @@ export function ExportCard ({ service, account: { id, counts, lastExport } }) {
         </ActionRow>
         {last && <Note icon='tray-arrow-up'>{last}</Note>}
         <Note>{t(`services.${kind}.setUp`)}</Note>
-      </PanelPart>
-    </Panel>
+      </CardPart>
+    </Card>
   )
 }

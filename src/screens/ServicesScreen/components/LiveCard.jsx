@@ -3,20 +3,20 @@
 import { Fragment } from 'react'
 import { Divider } from 'react-native-paper'
 
-import { Panel } from '../../components/Panel'
+import { Card } from '../../components/Card'
 import { accountName } from '../../components/syncWords'
 
 import { AccountPart } from './AccountPart'
 
 export function LiveCard ({ service, accounts }) {
   return (
-    <Panel name={service.name}>
+    <Card name={service.name}>
       {accounts.filter(({ kind }) => kind === service.kind).map((account, index) => (
         <Fragment key={account.id}>
           {index > 0 && <Divider bold />}
           <AccountPart service={service} account={account} name={accountName(service, account, accounts)} />
         </Fragment>
       ))}
-    </Panel>
+    </Card>
   )
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { Action, ActionRow } from '../../../ui/Action'
-import { PanelPart } from '../../components/Panel'
+import { CardPart } from '../../components/Card'
 import { PANELS } from '../panels'
 
 import { ServiceHeading } from './ServiceHeading'
@@ -35,10 +35,10 @@ export function UnusedService ({ service }) {
         />
       </TouchableRipple>
       {isOpen && (
-        <PanelPart>
+        <CardPart>
           <Panel />
           <ActionRow><Action icon='plus' label={t('serviceCards.addAccount')} onPress={addAccount} /></ActionRow>
-        </PanelPart>
+        </CardPart>
       )}
     </View>
   )

@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStyles } from '../../styles/useStyles'
 
-export function Panel ({ name, children }) {
+export function Card ({ name, children }) {
   const styles = useStyles(stylesFor)
-  return <View role='group' aria-label={name} style={styles.panel}>{children}</View>
+  return <View role='group' aria-label={name} style={styles.card}>{children}</View>
 }
 
-export function PanelPart ({ children }) {
+export function CardPart ({ children }) {
   const styles = useStyles(stylesFor)
   return <View style={styles.part}>{children}</View>
 }
 
 const stylesFor = ({ colors, space }) => ({
-  panel: {
+  card: {
     marginHorizontal: space(1.5),
     marginTop: space(1.5),
     borderRadius: space(1),
