@@ -42,6 +42,18 @@ it('repeats the last export, and offers it again once it is marked as not delive
   expect(callsIn(await app.exportTo('qlog'))).toEqual(['K2AB'])
 })
 
+it('settles a deletion at once, and leaves the contact out of its activation', async () => {
+  const app = await openExportedApp()
+  const { id } = await app.add({ myPotaRef: 'US-0001' })
+  await app.add({ call: 'K2AB', myPotaRef: 'US-0001' })
+  await app.exportTo('pota')
+
+  await app.station.logbook.trash({ ids: [id] })
+
+  expect(await app.exportTo('pota')).toEqual([])
+  expect(callsIn(await app.exportTo('pota', { scope: 'all' }))).toEqual(['K2AB'])
+})
+
 it('exports a date range or everything, oldest first', async () => {
   const app = await openExportedApp()
   for (const day of [3, 1, 2]) await app.add({ call: `K${day}AB`, qsoDateTimeUtc: `2026-06-0${day}T23:59:59Z` })

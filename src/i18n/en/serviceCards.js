@@ -6,7 +6,7 @@ export const serviceCards = {
   title: 'Logging Services',
   intro: {
     title: 'One log, everywhere',
-    text: 'Add a service and it gets each contact once, with your later edits. Nothing is sent until you start a sync or turn on Auto Sync, and your Notes never leave this phone.'
+    text: 'Add a service and it gets each contact once, with your later edits. Nothing is sent until you start a sync or turn on Auto Sync, and no service gets your Notes.'
   },
   headings: { live: 'Add a live service', export: 'Export a file for' },
   setUpSpoken: 'Set up {{name}}',
@@ -82,7 +82,7 @@ export const serviceCards = {
   forwardsTo: 'Passes your contacts on to {{names}}.',
   auto: {
     title: 'Auto Sync',
-    off: 'Every 15 minutes while the app is open',
+    schedule: 'Every 15 minutes while the app is open',
     afterFirstUpload: 'Starts after your first Sync TO',
     resting: 'Paused',
     spokenIcon: 'Auto Sync direction',
@@ -138,6 +138,7 @@ export const serviceCards = {
     secretsNote: 'Passwords and keys are kept in this phone\'s secure store.',
     calls: 'Own callsigns (optional)',
     callsHint: 'Only contacts made under these callsigns go to this account. Leave it empty for all that no other account lists.',
+    callsHintWithLogin: 'Only contacts made under these callsigns go to this account. Leave it empty for the callsign above.',
     forwarding: 'Forwarding',
     forwardingHint: 'Switch on each service that {{name}} passes your contacts on to, so that it does not get them twice.',
     forwardTo: 'Forwards to {{name}}',

@@ -79,7 +79,7 @@ function AccountForm ({ service, account, savedValues }) {
         <Field
           kind='code'
           label={t('serviceCards.form.calls')}
-          hint={t('serviceCards.form.callsHint')}
+          hint={t(service.callsOf ? 'serviceCards.form.callsHintWithLogin' : 'serviceCards.form.callsHint')}
           error={problems.calls && inWords(problems.calls)}
           value={form.calls}
           onChange={form.setCalls}

@@ -15,7 +15,7 @@ export function AutoSyncRow ({ service, account, name, run, onChange }) {
   const { up, down } = account.autoDirections
   const direction = (run?.auto && `now.${run.direction}`) || (up && down && 'both') || (up && 'up') || (down && 'down')
   const awaitsFirstUpload = service.manualFirst && !account.firstManualUploadDone
-  const hint = (awaitsFirstUpload && 'afterFirstUpload') || (account.autoSync && !direction ? 'resting' : 'off')
+  const hint = (awaitsFirstUpload && 'afterFirstUpload') || (account.autoSync && !direction ? 'resting' : 'schedule')
 
   const spoken = key => t('serviceCards.for', { action: t(`serviceCards.auto.${key}`), name })
   const tellDirection = () => notify(t(`serviceCards.auto.${direction}`, { name }))
