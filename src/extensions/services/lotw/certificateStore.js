@@ -16,6 +16,9 @@ const LARGEST_FILE = 64 * 1024
 export function createCertificateStore ({ db, secrets, settings, clock, accounts }) {
   const accountOf = async accountId => (await accounts.list()).find(({ id, kind }) => accountId ? id === accountId : kind === lotw.kind)
 
+  // This stops a running upload, which would go on signing with the old certificate or location.
+  const changeMemory = ({ id, memory }, changes) => accounts.update(id, { memory: { ...memory, ...changes } })
+
   /** Takes a picked file, and leaves no copy of it behind. */
   async function read (file) {
     try {
@@ -55,15 +58,15 @@ export function createCertificateStore ({ db, secrets, settings, clock, accounts
     if (secret) await secrets.set(certificate.secureRef, JSON.stringify(secret))
     const account = await accountOf(accountId)
     const memory = { [placeOf(certificate)]: { ...certificate, defaultGrid } }
-    await (account ? accounts.remember(account.id, memory) : accounts.create(lotw.kind, {}, { memory }))
+    await (account ? changeMemory(account, memory) : accounts.create(lotw.kind, {}, { memory }))
 
     const replaced = account?.memory[placeOf(certificate)]
     if (replaced && replaced.secureRef !== certificate.secureRef) await secrets.remove(replaced.secureRef)
   }
 
   async function remove (certificate, accountId) {
+    await changeMemory(await accountOf(accountId), { [placeOf(certificate)]: undefined })
     await secrets.remove(certificate.secureRef)
-    await accounts.remember((await accountOf(accountId)).id, { [placeOf(certificate)]: undefined })
   }
 
   /** Each `{ certificate, daysLeft, hasKey }`. A backup holds no key, so a restored certificate has none. */

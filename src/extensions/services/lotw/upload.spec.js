@@ -155,6 +155,21 @@ it('shows progress while signing, and after Cancel and a restart goes on from th
   expect(app.site.files.map(file => file.length)).toEqual([250, 50])
 })
 
+it('signs nothing more with a default grid that is corrected during the upload', async () => {
+  const app = await openLotwApp()
+  await addInBulk(app, sampleContacts({ count: 300, until: app.clock.now(), spanMs: 100 * DAY, myGrid: null }), 'operator')
+  const [certificate] = await app.certificates()
+  app.network.onNextRequest(async () => {
+    await app.station.lotw.keep({ certificate: { ...certificate, defaultGrid: 'EN34' } })
+    return { drop: true }
+  })
+
+  expect(await app.syncTo()).toMatchObject({ cancelled: true })
+  await app.syncTo()
+
+  expect(app.site.contacts.map(({ GRIDSQUARE }) => GRIDSQUARE)).toEqual(Array(300).fill('EN34'))
+})
+
 it('joins Auto Sync only after the first manual upload', async () => {
   const app = await openLotwApp()
   const round = () => app.station.sync.auto.setConditions({ foreground: true, online: true })
