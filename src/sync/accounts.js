@@ -24,7 +24,7 @@ const UNTOUCHED_LOGBOOK = {
 }
 const UNTRIED = { accessLevel: 'unknown', lastTest: undefined, fault: undefined }
 
-export function createAccounts ({ db, secrets, services, ledger, runs }) {
+export function createAccounts ({ db, clock, secrets, services, ledger, runs }) {
   const get = id => accountById(db.sql, id)
   const values = async id => valuesOf(secrets, await get(id))
   const problems = (kind, typed) => problemsIn(serviceFor(services, { kind }), typed)
@@ -56,6 +56,7 @@ export function createAccounts ({ db, secrets, services, ledger, runs }) {
       forwardsTo: [],
       memory: {},
       marksAfterSeq: 0,
+      createdAt: new Date(clock.now()).toISOString(),
       ...UNTOUCHED_LOGBOOK,
       ...UNTRIED,
       ...options

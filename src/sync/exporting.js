@@ -4,26 +4,21 @@ import { changeAccount } from '../logbook/accountStore'
 import { qsosBySeq } from '../logbook/qsoReads'
 import { recordFromQso } from '../tools/adif/qsoRecord'
 import { adiHeader, adiRecord } from '../tools/adif/writeAdi'
-import { CONFIRMATION_CHANNELS } from '../tools/confirmations'
 import { chunked, distinct } from '../tools/lists'
-import { outgoing } from '../tools/outgoing'
 import { stopIfCancelled } from '../tools/problem'
 import { adifDate, utcText } from '../tools/time'
 
 import { createChoice, dayOf } from './exportChoice'
 import { latestActivation } from './latestActivation'
+import { asSent } from './markedQsos'
 import { serviceFor } from './serviceData'
 
 const CONTACTS_PER_STEP = 250
 const EXAMPLES_PER_WARNING = 50
 
 /** A request is `{ kind, accountId, choice }`. An export target has one account at most, so only a live service needs `accountId`. */
-export function createExporting (parts, { accounts, decisions, withStatusFields }) {
+export function createExporting (parts, { accounts, decisions }) {
   const { db, clock, services, ledger } = parts
-  const markFields = [
-    ...services.flatMap(({ statusFields = {} }) => Object.values(statusFields)),
-    ...CONFIRMATION_CHANNELS.flatMap(({ field, dateField }) => [field, dateField])
-  ].filter(Boolean)
 
   async function open ({ kind, accountId }, signal) {
     const account = (await ledger.follow()).find(account => accountId ? account.id === accountId : account.kind === kind)
@@ -31,23 +26,13 @@ export function createExporting (parts, { accounts, decisions, withStatusFields 
     return { service, account, ...createChoice(parts, { service, account, signal }) }
   }
 
-  /** A desktop logger is told what has been uploaded and confirmed, or it would send everything to LoTW again. */
-  async function asExported (service, qsos) {
-    return (service.takesMarks ? await withStatusFields(qsos) : qsos).map(qso => {
-      const exported = { ...outgoing(qso), seq: qso.seq, revision: qso.revision }
-      for (const name of service.takesMarks ? markFields : []) {
-        if (qso.extraAdif[name]) exported.extraAdif[name] = qso.extraAdif[name]
-      }
-      return exported
-    })
-  }
-
   /** Calls `visit (files, delivered)` for each batch. A file that goes on from an earlier batch has the same name. */
   async function eachBatchOfFiles ({ choice, at, ...request }, signal, visit) {
     const { service, eachBatch } = await open(request, signal)
     const filesOf = service.type === 'export' ? service.connect({ clock: { now: () => at } }).export : qsos => [plainFile(service, qsos, at)]
     await eachBatch(choice, async (qsos, isChosen) => {
-      const files = await filesOf(await asExported(service, qsos))
+      const sent = await asSent(parts, service, qsos)
+      const files = await filesOf(qsos.map(({ seq, revision }, index) => Object.assign(sent[index], { seq, revision })))
       const wanted = files.filter(file => file.qsos.some(isChosen))
       // A contact made from two parks has not been delivered while one of its files is left out.
       const leftOut = new Set(files.filter(file => !wanted.includes(file)).flatMap(file => file.qsos))

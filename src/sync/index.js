@@ -8,6 +8,7 @@ import { createDecisions } from './decisions'
 import { download } from './download'
 import { createExporting } from './exporting'
 import { createLedger } from './ledger'
+import { withStatusFields } from './markedQsos'
 import { createReview } from './review'
 import { createRunner, isStopped } from './runner'
 import { createRuns } from './runs'
@@ -64,6 +65,7 @@ export function createSync (stationParts) {
     ...status,
     ...decisions,
     services,
+    withStatusFields: qsos => withStatusFields(parts, qsos),
     overview,
     accounts: {
       ...accounts,
@@ -73,7 +75,7 @@ export function createSync (stationParts) {
       }
     },
     review: createReview(parts),
-    exports: createExporting(parts, { accounts, decisions, withStatusFields: status.withStatusFields }),
+    exports: createExporting(parts, { accounts, decisions }),
     auto,
     test: id => run(id, { direction: 'test', auto: false }, testAccount),
     tryValues: (kind, values) => tryValues(parts, kind, values),

@@ -4,18 +4,21 @@ import { keyOf } from '../tools/qsoKey'
 
 import { changeLinks } from './ledger'
 import { findRemote, isHeldByAnother, sharersOf } from './lookUp'
+import { firstVersionOf } from './marks'
 import { withFormer } from './outcomes'
-import { ANOTHER_VERSION } from './sentHash'
+import { ANOTHER_VERSION, hashOf } from './sentHash'
 import { sameIdentity } from './serviceData'
 
-/** After a crash or a lost reply, a service that would store the contact twice is first asked whether it has it. */
+/** A service that would store the contact twice is first asked whether it has it, whenever it might. */
 export async function recover (run, entry) {
   const { db, view } = run
   const { dropsDuplicates, lookUp } = view.service.abilities
-  if (dropsDuplicates || !lookUp || entry.link.inFlight.length === 0) return entry
+  if (dropsDuplicates || !lookUp) return entry
+  const attempts = mayBeThereAlready(view, entry) ? [{ ...keyOf(entry.qso), hash: hashOf(view.service, firstVersionOf(entry.qso)) }] : entry.link.inFlight
+  if (attempts.length === 0) return entry
 
   const arrived = []
-  for (const attempt of entry.link.inFlight) {
+  for (const attempt of attempts) {
     for (const copy of await findRemote(run, attempt)) {
       if (copy.remoteId !== attempt.remoteId && await isHeldByAnother(db.sql, view, entry.qso.seq, copy)) continue
       arrived.push({ copy, hash: attempt.hash })
@@ -26,10 +29,16 @@ export async function recover (run, entry) {
   return recovered
 }
 
+/** Until its log has been downloaded, nobody knows what another program has put there. */
+function mayBeThereAlready ({ account }, { qso, link }) {
+  const isNewHere = qso.source === 'operator' && qso.createdAt >= account.createdAt
+  return !account.lastDownloadAt && !isNewHere && !link.copy && link.inFlight.length === 0
+}
+
 function withArrived (link, arrived) {
   const latest = arrived[arrived.length - 1]
   // A record that was there before, or that several tries aimed at, does not show which version it holds.
-  const isFirstArrival = latest && !link.copy && link.inFlight.length === 1
+  const isFirstArrival = latest && !link.copy && link.inFlight.length <= 1
   const copy = latest?.copy ?? link.copy
   const superseded = [link.copy, ...arrived.map(({ copy }) => copy)].filter(other => other && other.remoteId !== copy.remoteId)
   return {

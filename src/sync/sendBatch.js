@@ -1,10 +1,10 @@
 // One upload request: marked in flight before it is made, and settled in one commit after it.
 
 import { outage } from '../extensions/serviceFault'
-import { outgoing } from '../tools/outgoing'
 import { utcText } from '../tools/time'
 
 import { changeLinks } from './ledger'
+import { asSent } from './markedQsos'
 import { ACCEPTED, failed, withOutcome } from './outcomes'
 import { baselineOf } from './remoteEdits'
 
@@ -15,6 +15,7 @@ export async function sendBatch (run, attempts) {
   const bySeq = new Map(attempts.map((attempt, index) => [attempt.qso.seq, { attempt, index }]))
   const changeBatch = (sql, change) => changeLinks(sql, view, Array.from(bySeq.keys()), (link, { seq }) => change(link, bySeq.get(seq)))
 
+  const qsos = await asSent(run, view.service, attempts.map(({ qso }) => qso))
   const connection = await session.ready()
   await db.transaction(sql => changeBatch(sql, (link, { attempt: { key, hash } }) => (
     { ...link, unasked: undefined, inFlight: [...link.inFlight.filter(other => other.hash !== hash), { ...key, hash }] }
@@ -22,7 +23,7 @@ export async function sendBatch (run, attempts) {
 
   let answers
   try {
-    answers = await connection.upload(attempts.map(({ qso, sentAs }) => ({ ...outgoing(qso), sentAs })))
+    answers = await connection.upload(attempts.map(({ sentAs }, index) => ({ ...qsos[index], sentAs })))
   } catch (error) {
     if (error.type === 'outage') await db.write('sync', sql => changeBatch(sql, link => failed(link, session.safe(error))))
     throw error

@@ -6,7 +6,6 @@ import { confirmationsOf } from '../tools/confirmations'
 import { groupedBy } from '../tools/lists'
 
 import { DUE } from './assess'
-import { changedMarks } from './marks'
 import { areManyDeletes, isLargeBacklog } from './questions'
 import { forwardersTo } from './routing'
 import { serviceFor } from './serviceData'
@@ -68,19 +67,5 @@ export function createStatus ({ db, services, ledger }) {
     })
   }
 
-  /** The contacts with their upload marks brought up to date, for the operator's own export. */
-  async function withStatusFields (qsos) {
-    const kindOf = new Map((await ledger.follow()).map(({ seq, kind }) => [seq, kind]))
-    const linksOf = groupedBy(kindOf.size > 0 ? await linksOfQsos(db.sql, qsos.map(({ seq }) => seq)) : [], ({ qsoSeq }) => qsoSeq)
-    const marking = services.filter(({ statusFields }) => statusFields)
-    return qsos.map(qso => {
-      const links = linksOf.get(qso.seq) ?? []
-      if (links.length === 0 && !qso.asImported) return qso
-      const linksTo = ({ kind }) => links.filter(({ accountSeq }) => kindOf.get(accountSeq) === kind).map(({ link }) => link)
-      const marks = marking.map(service => changedMarks(service, qso, linksTo(service)))
-      return { ...qso, extraAdif: Object.assign({}, qso.extraAdif, ...marks) }
-    })
-  }
-
-  return { overview, contacts, reasons, statusOf, withStatusFields }
+  return { overview, contacts, reasons, statusOf }
 }

@@ -184,3 +184,10 @@ it('holds back uploads for a read-only account', async () => {
   expect(await app.syncTo()).toMatchObject({ sent: 0, fault: { type: 'readOnly' } })
   expect(app.remote.calls).toEqual(['test'])
 })
+
+it.each([[true, { TX_PWR: '5', LOTW_QSL_RCVD: 'Y' }], [false, { TX_PWR: '5' }]])('with takesMarks %s sends the extra fields %j', async (takesMarks, extraAdif) => {
+  const app = await openSyncedApp({ takesMarks })
+  await app.add({ extraAdif: { TX_PWR: '5', LOTW_QSL_RCVD: 'Y' } })
+  await app.syncTo()
+  expect(app.remote.uploads[0].extraAdif).toEqual(extraAdif)
+})

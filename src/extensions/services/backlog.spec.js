@@ -23,7 +23,7 @@ it.each([
   const app = await openLiveApp(name)
   const { server, clock } = app
   await addInBulk(app, sampleContacts({ count: COUNT, until: clock.now() }).map(qso => ({ ...qso, extraAdif: {} })))
-  await app.station.sync.overview()
+  if ((await app.card()).canDownload) await app.syncFrom()
   await app.station.sync.answerBacklog(app.accountId, { choice: 'all' })
 
   const requests = []

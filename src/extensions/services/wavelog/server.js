@@ -11,6 +11,7 @@ export const SELF_HOSTED = {
   type: 'live',
   accountFields: [addressField, tokenField('key'), { key: 'station', kind: 'choice', optional: true }],
   canForwardTo: ['lotw', 'eqsl', 'qrz', 'clublog', 'hrdlog'],
+  takesMarks: true,
   // Older servers store what a read-only key sends, so its rights are read first.
   refreshesBeforeSync: true,
   checker: () => qso => {

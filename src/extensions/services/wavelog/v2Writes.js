@@ -9,7 +9,7 @@ import { withoutMarkup } from '../shared/replies'
 import { complaintsIn, outcomesOfComplaints } from './importMessages'
 import { sendByStation } from './stations'
 
-const NOT_EDITABLE = /^(my_|contest_id$|station_callsign$|submode$)/
+const NOT_EDITABLE = /^(my_|contest_id$|station_callsign$|submode$)|qsl|_status$|_upload_date$/
 
 const inHertz = megahertz => megahertz && Math.round(megahertz * 1e6)
 const dayOf = qso => qso.qsoDateTimeUtc.slice(0, 10)

@@ -1,4 +1,6 @@
 import { openLiveApp, remoteContact } from '../../../mocks/services/liveApp'
+import { addInBulk } from '../../../mocks/syncedApp'
+import { contact } from '../../../mocks/testStation'
 
 const openWrl = options => openLiveApp('World Radio League', options)
 
@@ -51,4 +53,18 @@ it('reads every page, with bands given in metres and its notes as the Comment', 
 
   expect(await app.syncFrom()).toMatchObject({ added: 151 })
   expect((await app.contacts())[0]).toMatchObject({ band: '70cm', comment: 'Nice sig', notes: null })
+})
+
+it('does not post an imported contact that another program had put there', async () => {
+  const app = await openLiveApp('World Radio League')
+  await addInBulk(app, [contact()])
+  await app.syncTo()
+  const { values, kind } = app.server
+  await app.station.sync.accounts.remove(app.accountId)
+
+  const { id } = await app.station.sync.accounts.create(kind, values)
+  await app.station.sync.upload(id)
+
+  expect(app.server.log.all()).toHaveLength(1)
+  expect(await app.station.sync.overview()).toMatchObject([{ counts: { sent: 1, due: 0 } }])
 })
