@@ -12,8 +12,8 @@ export function launchChromium () {
   return chromium.launch({ executablePath, args: QUIET_CHROMIUM })
 }
 
-export async function startCommand (args, command = 'preview/bin.mjs') {
-  const child = spawn(process.execPath, [command, ...args], { stdio: ['ignore', 'pipe', 'inherit'] })
+export async function startCommand (args, command = 'preview/bin.mjs', env = {}) {
+  const child = spawn(process.execPath, [command, ...args], { env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'inherit'] })
   const exited = once(child, 'exit')
   const [output] = await Promise.race([once(child.stdout, 'data'), exited])
   const [address] = String(output).match(/http\S+/)
@@ -21,8 +21,8 @@ export async function startCommand (args, command = 'preview/bin.mjs') {
 }
 
 /** Resolves to `{ page, address, pageErrors, press (name), type (label, text), close () }`. Other options go to Playwright's page. */
-export async function openPreview ({ args = ['--practice'], command, ...pageOptions } = {}) {
-  const { address, stop } = await startCommand(args, command)
+export async function openPreview ({ args = ['--practice'], command, env, ...pageOptions } = {}) {
+  const { address, stop } = await startCommand(args, command, env)
   const browser = await launchChromium()
   const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...pageOptions })
   const pageErrors = []

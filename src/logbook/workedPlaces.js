@@ -4,7 +4,7 @@ import { loadCountryFinder } from '../tools/countries'
 import { gridAt } from '../tools/grids'
 import { createQueue } from '../tools/queue'
 
-import { qsoOfRow } from './qsoReads'
+import { qsoOfRow, WHOLE_QSO } from './qsoReads'
 import { insertRows } from './statements'
 import { isCounted, locatorIn, updateTally } from './tallies'
 
@@ -45,9 +45,9 @@ export function createWorkedPlaces ({ db, clock }) {
     return count <= MOST_PATHS
   }
 
-  async function finestLength (condition) {
-    for (const length of [SUBSQUARE, SQUARE]) if (await fewEnough(length, condition)) return length
-    return FIELD
+  async function finestLength (coarsest, condition) {
+    for (const length of [SUBSQUARE, SQUARE]) if (length > coarsest && await fewEnough(length, condition)) return length
+    return coarsest
   }
 
   return {
@@ -59,8 +59,8 @@ export function createWorkedPlaces ({ db, clock }) {
     async paths (view) {
       await updateTally(db, 'path_tallies')
       const visible = inView('grid', view)
-      const outside = await finestLength()
-      const inside = outside === SUBSQUARE ? outside : await finestLength(visible)
+      const outside = await finestLength(FIELD)
+      const inside = await finestLength(outside, visible)
       const rows = await db.sql(
         `SELECT grid, myGrid, substr(grid, 1, areaLength) AS area, areaLength, max(count) AS busiest
          FROM (SELECT *, CASE WHEN ? THEN ? WHEN ${visible.where} THEN ? ELSE ? END AS areaLength FROM ${PLACED_PATHS})
@@ -85,10 +85,12 @@ export function createWorkedPlaces ({ db, clock }) {
       const [{ count }] = await db.sql(`SELECT coalesce(sum(count), 0) AS count FROM ${PLACED_PATHS} WHERE ${inArea('grid')}`, [area])
       // The first half of the condition is only a quick sieve for the second.
       const rows = await db.sql(
-        `SELECT * FROM qsos NOT INDEXED
+        `SELECT ${WHOLE_QSO} FROM qsos WHERE seq IN (
+         SELECT seq FROM qsos NOT INDEXED
          WHERE (gridsquare LIKE ? || '%' OR call IN (SELECT call FROM call_grids WHERE ${inArea('grid')})) AND ${isCounted('qsos')}
            AND ${inArea(`coalesce(nullif(${locatorIn('gridsquare')}, ''), (SELECT grid FROM call_grids WHERE call = qsos.call))`)}
-         ORDER BY qsoDateTimeUtc DESC LIMIT ?`,
+         ORDER BY qsoDateTimeUtc DESC LIMIT ?
+        ) ORDER BY qsoDateTimeUtc DESC`,
         [area, area, area, CONTACTS_IN_SUMMARY]
       )
       return { count, newest: rows.map(qsoOfRow) }
