@@ -38,13 +38,13 @@ export function createAdiReader (text) {
     let tagStart = tags.start
 
     while (tag) {
-      const { length, spelling, follower } = tag
+      const { length, size, follower } = tag
       const field = tag.field ??= fieldNamed(tag.name)
-      const start = tagStart + spelling.length
+      const start = tagStart + size
 
       // Records repeat their layout, so the tag that followed this one last time is tried first.
       tagStart = text.indexOf('<', start)
-      if (follower && text.slice(tagStart, tagStart + follower.spelling.length) === follower.spelling) {
+      if (follower && text.slice(tagStart, tagStart + follower.size) === follower.spelling) {
         tag = follower
       } else {
         tag = tag.follower = tags.seek(start)

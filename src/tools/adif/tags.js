@@ -11,7 +11,7 @@ function parseTag (inside) {
 }
 
 /**
- * `seek (from)` returns the next `{ name, length, type, spelling }`, always the same object for the same spelling,
+ * `seek (from)` returns the next `{ name, length, type, spelling, size }`, always the same object for the same spelling,
  * and leaves its bounds in `start` and `end`. With none left, both are the text's end.
  */
 export function createTagFinder (text) {
@@ -40,7 +40,7 @@ export function createTagFinder (text) {
 
   function learn (spelling) {
     const parsed = parseTag(spelling.slice(1, -1))
-    if (parsed) known.set(spelling, { ...parsed, spelling, follower: undefined, field: undefined })
+    if (parsed) known.set(spelling, { ...parsed, spelling, size: spelling.length, follower: undefined, field: undefined })
     return known.get(spelling)
   }
 
