@@ -1,6 +1,9 @@
 // The service accounts. Their secrets are in the secure store, under `credentialRef`.
 
-const accountOfRow = ({ details, ...row }) => ({ ...JSON.parse(details), ...row })
+// The secret's name follows from the id, so that no restored file can point one account at another's.
+const accountOfRow = ({ details, ...row }) => ({ ...JSON.parse(details), ...row, credentialRef: credentialRefOf(row.id) })
+
+export const credentialRefOf = accountId => `account.${accountId}`
 
 export async function allAccounts (sql) {
   return (await sql('SELECT * FROM accounts ORDER BY seq')).map(accountOfRow)

@@ -40,9 +40,10 @@ export async function restoreAccounts (sql, accounts) {
   for (const { ignoresMarks, ...account } of accounts) {
     const unclaimed = present.filter(({ seq, id }) => !Array.from(seqOf.values()).includes(seq) && !accounts.some(other => other.id === id))
     const here = present.find(({ id }) => id === account.id) ?? unclaimed.find(other => describesSame(other, account))
+    const marksAfterSeq = ignoresMarks ? Number.MAX_SAFE_INTEGER : 0
     const { seq } = here
       ? await changeAccount(sql, here.id, { followedRevision: 0, startRevision, memory: { ...account.memory, ...here.memory } })
-      : await insertAccount(sql, { ...account, autoSync: false, followedRevision: 0, startRevision, marksAfterSeq: ignoresMarks ? Number.MAX_SAFE_INTEGER : 0 })
+      : await insertAccount(sql, { ...account, autoSync: false, followedRevision: 0, startRevision, marksAfterSeq })
     // An account that has since been pointed at another logbook takes none of the old one's links.
     if (!here || here.id !== account.id || here.logbookId === account.logbookId) seqOf.set(account.id, seq)
   }

@@ -2,7 +2,7 @@
 
 import uuid from 'react-native-uuid'
 
-import { accountById, allAccounts, changeAccount, deleteAccount, insertAccount } from '../logbook/accountStore'
+import { accountById, allAccounts, changeAccount, credentialRefOf, deleteAccount, insertAccount } from '../logbook/accountStore'
 import { deleteLinksOfAccount } from '../logbook/linkStore'
 import { lastSeq } from '../logbook/qsoWrites'
 import { Problem } from '../tools/problem'
@@ -48,7 +48,7 @@ export function createAccounts ({ db, clock, secrets, services, ledger, runs }) 
     const account = {
       id,
       kind,
-      credentialRef: `account.${id}`,
+      credentialRef: credentialRefOf(id),
       logbookId: id,
       enabled: true,
       autoSync: false,
