@@ -51,7 +51,7 @@ export function FeedStatus ({ feeds: { results, error, refreshing, refresh } }) 
 /** Stands in for data that has never arrived. */
 export function FeedPlacard ({ feeds }) {
   const { t } = useTranslation()
-  return feeds.refreshing || feeds.results.length === 0
+  return feeds.refreshing || (feeds.results.length === 0 && !feeds.error)
     ? <Placard icon='cloud-download-outline' text={t('explore.feeds.fetching')} />
     : <Placard icon='cloud-off-outline' title={t('explore.feeds.nothingTitle')} text={t('explore.feeds.nothing')} />
 }

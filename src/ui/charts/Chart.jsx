@@ -27,14 +27,14 @@ export function Chart ({ label, ticks, columns, children }) {
   )
 }
 
-/** One label for each column, of which every `step`th shows: under its column's middle, or at its start if `atStart`. */
-export function ColumnLabels ({ labels, step = 1, atStart = false }) {
+/** One label for each column, of which every `step`th shows. */
+export function ColumnLabels ({ labels, step = 1 }) {
   const styles = useStyles(stylesFor)
   const percent = columns => `${columns / labels.length * 100}%`
   return (
     <View aria-hidden style={styles.labels}>
       {labels.map((text, index) => index % step === 0 && (
-        <Figure key={index} style={[styles.columnLabel, { left: percent(index + (atStart ? 0 : 0.5) - step), width: percent(2 * step) }]}>{text}</Figure>
+        <Figure key={index} style={[styles.columnLabel, { left: percent(index + 0.5 - step), width: percent(2 * step) }]}>{text}</Figure>
       ))}
     </View>
   )

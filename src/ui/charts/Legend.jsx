@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper'
 
 import { useStyles } from '../../styles/useStyles'
 
-/** `entries` are `{ color, name, detail }`. `share` draws a lower swatch, for marks that differ in height too. */
+/** `entries` are `{ color, name, detail }`. `share` is the swatch's height, from 0 to 1. */
 export function Legend ({ entries }) {
   const styles = useStyles(stylesFor)
   return (

@@ -16,7 +16,7 @@ const MARGIN = 20
 const PANEL_ROOM = CARD_WIDTH - 4 * MARGIN
 const CALL_ROOM = 375
 // Of the font size. Roboto Mono's is exact; the others are generous, for capitals.
-const LETTER_WIDTHS = { [FONTS.monoStrong]: 0.6, [FONTS.title]: 0.76, [FONTS.text]: 0.56 }
+const LETTER_WIDTHS = { [FONTS.monoStrong]: 0.6, [FONTS.title]: 0.82, [FONTS.text]: 0.56 }
 
 /** The largest size, up to `largest`, at which the text fits in the room. */
 const fitted = (text, fontFamily, room, largest) => ({ fontFamily, size: Math.min(largest, room / (text.length * LETTER_WIDTHS[fontFamily])) })
