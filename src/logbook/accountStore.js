@@ -1,6 +1,19 @@
 // The service accounts. Their secrets are in the secure store, under `credentialRef`.
 
 // The secret's name follows from the id, so that no restored file can point one account at another's.
+/** An account's record of what it has sent and received, before it has done either. */
+export const NOTHING_EXCHANGED = {
+  cursor: undefined,
+  lastUploadAt: undefined,
+  lastExport: undefined,
+  lastDownloadAt: undefined,
+  lastDownloadCount: 0,
+  lastDownloadNew: 0,
+  remoteDeletes: [],
+  deletesAgreed: undefined,
+  notice: undefined
+}
+
 const accountOfRow = ({ details, ...row }) => ({ ...JSON.parse(details), ...row, credentialRef: credentialRefOf(row.id) })
 
 export const credentialRefOf = accountId => `account.${accountId}`

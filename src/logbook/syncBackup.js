@@ -3,7 +3,7 @@
 import { groupedBy } from '../tools/lists'
 import { keyOf } from '../tools/qsoKey'
 
-import { allAccounts, changeAccount, insertAccount } from './accountStore'
+import { allAccounts, changeAccount, insertAccount, NOTHING_EXCHANGED } from './accountStore'
 import { BLANK_LINK, linksOfAccount, linksOfQsos, saveLinks } from './linkStore'
 import { qsosBySeq } from './qsoReads'
 import { latestRevision } from './revisions'
@@ -85,5 +85,5 @@ function restoredLink (link, qso) {
 /** For erasing the log: accounts stay, and their next download starts from the beginning. */
 export async function eraseSyncState (sql) {
   for (const table of ['links', 'link_counts', 'remote_ids', 'former_keys']) await sql(`DELETE FROM ${table}`)
-  for (const { id } of await allAccounts(sql)) await changeAccount(sql, id, { cursor: undefined, remoteDeletes: [], marksAfterSeq: 0 })
+  for (const { id } of await allAccounts(sql)) await changeAccount(sql, id, { ...NOTHING_EXCHANGED, marksAfterSeq: 0 })
 }

@@ -2,7 +2,7 @@
 
 import uuid from 'react-native-uuid'
 
-import { accountById, allAccounts, changeAccount, credentialRefOf, deleteAccount, insertAccount } from '../logbook/accountStore'
+import { accountById, allAccounts, changeAccount, credentialRefOf, deleteAccount, insertAccount, NOTHING_EXCHANGED } from '../logbook/accountStore'
 import { deleteLinksOfAccount } from '../logbook/linkStore'
 import { lastSeq } from '../logbook/qsoWrites'
 import { Problem } from '../tools/problem'
@@ -12,16 +12,7 @@ import { callsAfterReport } from './routing'
 import { serviceFor } from './serviceData'
 
 // What belongs to one remote logbook, and is forgotten when the account is pointed at another.
-const UNTOUCHED_LOGBOOK = {
-  cursor: undefined,
-  firstManualUploadDone: false,
-  lastUploadAt: undefined,
-  lastDownloadAt: undefined,
-  lastDownloadCount: 0,
-  lastDownloadNew: 0,
-  remoteDeletes: [],
-  notice: undefined
-}
+const UNTOUCHED_LOGBOOK = { ...NOTHING_EXCHANGED, firstManualUploadDone: false }
 const UNTRIED = { accessLevel: 'unknown', lastTest: undefined, fault: undefined }
 
 export function createAccounts ({ db, clock, secrets, services, ledger, runs }) {

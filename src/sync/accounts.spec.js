@@ -81,6 +81,24 @@ describe('forwarding', () => {
     expect([app.remote.uploads.map(({ call }) => call), farEnd.remote.uploads]).toEqual([['K1AB'], []])
     expect(await app.card(far.id)).toMatchObject({ forwardedBy: ['fake'], counts: { forwarded: 1, due: 0 } })
   })
+
+  it('leaves to the far end what the forwarder leaves out, until that is edited or sent after all', async () => {
+    const app = await openSyncedApp(undefined, { others: [createFakeService({ kind: 'far' })] })
+    const { sync, logbook } = app.station
+    const far = await sync.accounts.create('far', { token: 'x' })
+    await sync.accounts.update(app.account.id, { forwardsTo: ['far'] })
+    await app.addAll(sampleContacts({ count: 300, until: Date.UTC(2026, 0, 1) }))
+
+    await sync.answerBacklog(app.account.id, { choice: 'from', from: '2025-12-31' })
+    expect(await app.card(far.id)).toMatchObject({ counts: { forwarded: 8, due: 292 }, questions: { backlog: 292 } })
+
+    const [oldest] = await logbook.page({}, { oldestFirst: true, limit: 1 })
+    await logbook.edit(oldest.id, { comment: 'Edited' })
+    expect(await app.counts(far.id)).toMatchObject({ forwarded: 9, due: 291 })
+
+    await sync.retry(app.account.id, { status: 'skipped' })
+    expect(await app.counts(far.id)).toMatchObject({ forwarded: 300, due: 0 })
+  })
 })
 
 describe('a backlog', () => {

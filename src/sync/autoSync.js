@@ -24,12 +24,20 @@ export function createAutoSync ({ db, clock, services, overview, round }) {
   let isAllowed = false
   let stopTimer = () => {}
 
+  /** A time in the future was stored by a clock that has since been set right, and says nothing. */
+  const sinceThen = time => time <= clock.now() ? clock.now() - time : Infinity
+
+  function wakeAfter (millis) {
+    stopTimer()
+    stopTimer = clock.after(millis, wake)
+  }
+
   function jobOf (account) {
     const service = serviceFor(services, account)
     const { up, down } = autoDirectionsOf(service, account)
     const { counts, questions } = account
     const mayCall = !(clock.now() < account.notBefore)
-    const downloadedLately = clock.now() - Date.parse(account.lastDownloadAt) < service.pace.autoDownloadEveryMs
+    const downloadedLately = sinceThen(Date.parse(account.lastDownloadAt)) < service.pace.autoDownloadEveryMs
     const hasUploads = account.hasPutOff || counts.due - questions.backlog + counts.deleting - questions.deletes > 0
     return { accountId: account.id, down: mayCall && down && !downloadedLately, up: mayCall && up, hasUploads }
   }
@@ -40,21 +48,21 @@ export function createAutoSync ({ db, clock, services, overview, round }) {
     const accounts = (await overview()).filter(({ autoSync }) => autoSync)
     if (accounts.length === 0) return
 
-    const wait = Math.min(Math.max(...accounts.map(({ lastRoundAt = -Infinity }) => lastRoundAt)) + INTERVAL - clock.now(), INTERVAL)
+    const wait = INTERVAL - Math.min(...accounts.map(({ lastRoundAt }) => sinceThen(lastRoundAt)))
     const jobs = wait > 0 ? [] : accounts.map(jobOf)
-    stopTimer = clock.after(wait > 0 ? wait : INTERVAL, wake)
+    wakeAfter(wait > 0 ? wait : INTERVAL)
     if (!jobs.some(({ down, up, hasUploads }) => down || (up && hasUploads))) return
 
     await db.transaction(async sql => {
       for (const { id } of accounts) await changeAccount(sql, id, { lastRoundAt: clock.now() })
     })
-    await round(jobs, { auto: true })
+    await round(jobs, { auto: true, stillWanted: ({ autoSync }) => isAllowed && autoSync })
     // The interval runs from a round's end too, so that a long one is not followed by another at once.
     await db.transaction(sql => changeAccount(sql, accounts[0].id, { lastRoundAt: clock.now() }))
   }
 
-  /** Resolves when any round that it started is over. */
-  const wake = () => inTurn(lookForWork)
+  /** Resolves when any round that it started is over. Nobody waits on a timer, so a storage failure only puts the round off. */
+  const wake = () => inTurn(() => lookForWork().catch(() => wakeAfter(INTERVAL)))
 
   return {
     wake,

@@ -91,3 +91,24 @@ it('uploads none of a large import unasked, and still sends what is newly logged
   await app.callsAfter(HOUR)
   expect(app.remote.uploads.map(({ call }) => call)).toEqual(['K1AB'])
 })
+
+it('goes on after the storage failed in one of its rounds', async () => {
+  const app = await withAutoSync()
+  await app.callsAfter(0)
+  jest.spyOn(app.device.driver, 'execute').mockRejectedValueOnce(new Error('disk I/O error'))
+
+  app.clock.advance(15 * MINUTE)
+  await app.station.sync.auto.idle()
+  expect(app.remote.calls).toEqual(['download'])
+
+  app.clock.advance(15 * MINUTE)
+  await app.station.sync.auto.idle()
+  expect(app.remote.calls).toEqual(['download', 'download'])
+})
+
+it('is not held up by times that a wrong clock left in the future', async () => {
+  const app = await withAutoSync({ pace: { autoDownloadEveryMs: DAY } })
+  await app.callsAfter(0)
+  app.clock.advance(-365 * DAY)
+  expect(await app.callsAfter(0)).toEqual(['download'])
+})

@@ -10,6 +10,7 @@ import { doomedCopies } from './assess'
 import { changeLinksOf } from './ledger'
 import { assumedSent } from './marks'
 import { released } from './removal'
+import { forwardersTo } from './routing'
 import { ANOTHER_VERSION, hashOf } from './sentHash'
 
 const CONTACTS_PER_STEP = 500
@@ -25,6 +26,13 @@ export function createDecisions ({ db, clock, logbook, ledger }) {
     }
   }
 
+  /** What a forwarder leaves out is due at the far end, and the other way round. */
+  async function recheckFarEnds (accountId) {
+    const accounts = await ledger.follow()
+    const farEnds = accounts.filter(account => forwardersTo(account, accounts).some(({ id }) => id === accountId))
+    for (const { id } of farEnds) await ledger.changeAccounts(() => {}, id)
+  }
+
   return {
     /** `choice` is 'all', 'alreadyThere', or 'from' with a day. Contacts before that day are skipped until they are edited or retried. */
     async answerBacklog (accountId, { choice, from }) {
@@ -33,6 +41,7 @@ export function createDecisions ({ db, clock, logbook, ledger }) {
         if (choice === 'alreadyThere') return assumedSent(view.service, qso, link)
         return choice === 'from' && qso.qsoDateTimeUtc < from ? { ...link, restingHash: hashOf(view.service, qso), restsAs: 'skipped' } : queued(link)
       })
+      if (choice === 'from') await recheckFarEnds(accountId)
     },
 
     /** Whether the many deletions that are due go to the service, or its records are left as they are. */
@@ -58,8 +67,9 @@ export function createDecisions ({ db, clock, logbook, ledger }) {
 
     /** Queues refused or skipped contacts again: `{ qsoIds }`, or all with a `{ status, reasonKey }`. */
     async retry (accountId, { qsoIds, status = 'refused', reasonKey } = {}) {
-      if (qsoIds) return changeContacts(accountId, qsoIds, queued)
-      await ledger.changeEvery(await ledger.view(accountId), { statuses: [status], reason: reasonKey }, queued)
+      if (qsoIds) await changeContacts(accountId, qsoIds, queued)
+      else await ledger.changeEvery(await ledger.view(accountId), { statuses: [status], reason: reasonKey }, queued)
+      if (qsoIds || status === 'skipped') await recheckFarEnds(accountId)
     },
 
     /** For a file that was handed over. `qsos` are the versions that it holds, so a later edit stays pending. */

@@ -16,10 +16,12 @@ const RECORDS_PER_COMMIT = 5000
 
 export async function download (run, { full = false } = {}) {
   const { db, clock, ledger, session, tally } = run
-  Object.assign(tally, { total: 0, added: 0, held: 0, updated: 0, deleted: 0 })
+  // Counted apart until it is committed, since a cancelled commit is rolled back.
+  const merged = { added: 0, held: 0, updated: 0 }
+  Object.assign(tally, { total: 0, deleted: 0 }, merged)
   if (run.view.service.refreshesBeforeSync) await testAccount(run)
 
-  const merger = createMerger(run)
+  const merger = createMerger({ ...run, tally: merged })
   const deletedIds = []
   const unmerged = []
   const unsure = []
@@ -34,6 +36,7 @@ export async function download (run, { full = false } = {}) {
           await clock.breathe()
         }
       }))
+      Object.assign(tally, merged)
     }
   }
 
@@ -53,12 +56,11 @@ export async function download (run, { full = false } = {}) {
   await mergeAll(unmerged, true)
   // Sorted by call, so that records which compete for a contact meet in one step.
   await mergeAll(unsure.splice(0).sort((one, other) => one.qso.call < other.qso.call ? -1 : Number(one.qso.call > other.qso.call)), false)
-  const remoteDeletes = await mirrorDeletions(run, deletedIds)
+  await mirrorDeletions(run, deletedIds)
   if (listsUploadsBefore) await offerAgain(run, listsUploadsBefore)
 
   return {
     cursor,
-    remoteDeletes,
     notice: session.safe(notice),
     lastDownloadAt: utcText(clock.now()),
     lastDownloadCount: tally.total,

@@ -28,14 +28,17 @@ export function createSync (stationParts) {
   const syncTo = (id, { auto = false } = {}) => run(id, { direction: 'up', auto }, upload)
   const syncFrom = (id, { auto = false, full } = {}) => run(id, { direction: 'down', auto }, run => download(run, { full }))
 
-  /** Downloads come first, so that what a service already has is not sent to it. Resolves to each `{ accountId, downloaded, uploaded }`. */
-  async function round (jobs, { signal, ...options }) {
+  /**
+   * Downloads come first, so that what a service already has is not sent to it. `stillWanted (account)` is asked between the two.
+   * Resolves to each `{ accountId, downloaded, uploaded }`.
+   */
+  async function round (jobs, { stillWanted, ...options }) {
     const attempt = work => work.catch(error => ({ fault: { type: 'outage', message: messageOf(error) } }))
     const downloads = await Promise.all(jobs.map(({ accountId, down }) => down ? attempt(syncFrom(accountId, options)) : undefined))
     return Promise.all(jobs.map(async ({ accountId, up }, index) => {
       const downloaded = downloads[index]
       const account = await accounts.get(accountId)
-      const mayUpload = up && account?.enabled && account.accessLevel !== 'readOnly' && !isStopped(account) && !downloaded?.cancelled && !signal?.aborted
+      const mayUpload = up && account?.enabled && account.accessLevel !== 'readOnly' && !isStopped(account) && !downloaded?.cancelled && stillWanted(account)
       return { accountId, downloaded, uploaded: mayUpload ? await attempt(syncTo(accountId, options)) : undefined }
     }))
   }
@@ -54,7 +57,7 @@ export function createSync (stationParts) {
     const live = (await overview()).filter(account => account.enabled && serviceFor(services, account).type === 'live')
     signal?.addEventListener('abort', () => live.forEach(({ id }) => parts.runs.cancel(id)))
     const jobs = live.map(account => ({ accountId: account.id, up: !downloadOnly.includes(account.id), down: account.canDownload && !isStopped(account) }))
-    const results = await round(jobs, { signal })
+    const results = await round(jobs, { stillWanted: () => !signal?.aborted })
     return live.map((account, index) => {
       const { downloaded, uploaded } = results[index]
       return { ...results[index], kind: account.kind, fault: downloaded?.fault ?? uploaded?.fault ?? (isStopped(account) ? account.fault : undefined) }
@@ -83,6 +86,8 @@ export function createSync (stationParts) {
     download: syncFrom,
     all,
     cancel: parts.runs.cancel,
+    /** For work that removes or replaces contacts wholesale, into which no late reply may fall. */
+    whileStopped: async work => parts.runs.interruptAll((await accounts.list()).map(({ id }) => id), work),
     running: parts.runs.running,
     recheck: id => accounts.remember(id, {}),
 

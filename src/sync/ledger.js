@@ -10,7 +10,8 @@ import { createQueue } from '../tools/queue'
 
 import { missingFrom } from './accountValues'
 import { assess, firstLink } from './assess'
-import { createRouter, routingOf } from './routing'
+import { withBypasses } from './bypasses'
+import { createRouter, forwardersTo, routingOf } from './routing'
 import { serviceFor } from './serviceData'
 
 const LINKS_PER_STEP = 500
@@ -23,7 +24,14 @@ export function createLedger ({ db, clock, build, secrets, services }) {
     const service = serviceFor(services, account)
     const lostSecrets = await missingFrom(secrets, service.secretNames?.(account.memory) ?? [])
     const check = await service.checker?.({ values: account.config, memory: account.memory, lostSecrets, clock, build })
-    return { account, service, routeOf: createRouter(account, accounts, service), check: check ?? (() => undefined) }
+    return {
+      account,
+      service,
+      check: check ?? (() => undefined),
+      routeOf: createRouter(account, accounts, service),
+      routing: routingOf(account, accounts),
+      forwarders: forwardersTo(account, accounts).map(forwarder => ({ account: forwarder, service: serviceFor(services, forwarder) }))
+    }
   }
 
   /** Assesses what has changed since each account last looked, which is usually nothing. Resolves to the accounts. */
@@ -60,12 +68,21 @@ export function createLedger ({ db, clock, build, secrets, services }) {
     return viewOf(account, accounts)
   }
 
+  /** The same view, unless a change to another account has since given contacts another route. */
+  async function current (earlier) {
+    return routingOf(earlier.account, await allAccounts(db.sql)) === earlier.routing ? earlier : view(earlier.account.id)
+  }
+
   /** Applies `change` to every link that has one of the statuses, a step at a time. */
   async function changeEvery (view, { statuses, reason }, change) {
     for (let after = 0; ;) {
-      const seqs = await seqsWithStatus(db.sql, view.account.seq, { statuses, reason, after, limit: LINKS_PER_STEP })
+      // Found and changed in one commit, or an account removed in between would get its links back.
+      const seqs = await db.write('sync', async sql => {
+        const found = await seqsWithStatus(sql, view.account.seq, { statuses, reason, after, limit: LINKS_PER_STEP })
+        await changeLinks(sql, view, found, change)
+        return found
+      })
       if (seqs.length === 0) return
-      await db.write('sync', sql => changeLinks(sql, view, seqs, change))
       after = seqs[seqs.length - 1]
       await clock.breathe()
     }
@@ -77,7 +94,7 @@ export function createLedger ({ db, clock, build, secrets, services }) {
     return rows.reduce((sum, row) => sum + (row.accountSeq === account.seq && statuses.includes(row.status) ? row.count : 0), 0)
   }
 
-  return { follow, view, viewOf, changeAccounts, changeEvery, count }
+  return { follow, view, viewOf, current, changeAccounts, changeEvery, count }
 }
 
 /** Resolves to whether there may be more to follow. */
@@ -109,7 +126,8 @@ export async function changeLinks (sql, view, seqs, change = link => link) {
 
 export async function changeLinksOf (sql, view, qsos, change) {
   const stored = await linksOfAccount(sql, view.account.seq, qsos.map(({ seq }) => seq))
-  const entries = qsos.map(qso => ({ qso, link: assess(view, qso, change(stored.get(qso.seq) ?? firstLink(view, qso), qso)) }))
+  const routed = await withBypasses(sql, view, qsos)
+  const entries = qsos.map(qso => ({ qso, link: assess(routed, qso, change(stored.get(qso.seq) ?? firstLink(view, qso), qso)) }))
   await saveLinks(sql, view.account.seq, entries.filter(({ qso, link }) => isWorthSaving(qso, link, stored.get(qso.seq))))
   return entries
 }

@@ -1,5 +1,6 @@
 // A contact deleted at a service that may bring edits goes to the trash here, and no further.
 
+import { accountById, changeAccount } from '../logbook/accountStore'
 import { seqsWithRemoteIds } from '../logbook/linkStore'
 import { updateQsos, withSeqs } from '../logbook/qsoWrites'
 import { distinct, groupedBy } from '../tools/lists'
@@ -9,12 +10,12 @@ import { withFormer } from './outcomes'
 import { areManyDeletes } from './questions'
 import { hashOf } from './sentHash'
 
-/** Resolves to the ids of the contacts that wait for the operator's answer. */
+/** Many at once wait in the account's `remoteDeletes` for the operator's answer. */
 export async function mirrorDeletions ({ db, clock, view, tally }, remoteIds) {
-  const waiting = view.account.remoteDeletes
-  if (!view.service.abilities.bringsEdits || remoteIds.length === 0) return waiting
+  if (!view.service.abilities.bringsEdits || remoteIds.length === 0) return
 
-  return db.write('log', async sql => {
+  await db.write('log', async sql => {
+    const { remoteDeletes: waiting } = await accountById(sql, view.account.id)
     const at = new Date(clock.now()).toISOString()
     const deleted = new Set(remoteIds)
     const entries = await changeLinks(sql, view, await seqsWithRemoteIds(sql, view.account.seq, remoteIds))
@@ -34,6 +35,6 @@ export async function mirrorDeletions ({ db, clock, view, tally }, remoteIds) {
       former: withFormer(link.former, [link.copy]),
       ...(mustAsk && doomedSeqs.has(qso.seq) && { restingHash: hashOf(view.service, qso), restsAs: 'skipped', message: { key: 'sync.deletedThere' } })
     }))
-    return mustAsk ? distinct([...waiting, ...doomed.map(({ id }) => id)]) : waiting
+    if (mustAsk) await changeAccount(sql, view.account.id, { remoteDeletes: distinct([...waiting, ...doomed.map(({ id }) => id)]) })
   })
 }

@@ -31,10 +31,12 @@ export function createRouter (account, accounts, service) {
   const siblings = accounts.filter(({ kind }) => kind === account.kind)
   const forwarders = forwardersTo(account, accounts)
 
-  return function routeOf (qso) {
+  /** `bypassedIds` are the forwarders that will not send this contact. */
+  return function routeOf (qso, bypassedIds = []) {
     if (qso.heldReason || service.takes?.(qso) === false) return ROUTE.none
     if (cameFromFarEnd(account, qso)) return ROUTE.forwarded
-    if (forwarders.some(forwarder => serves(forwarder, accounts, qso.myCall) && !cameFromFarEnd(forwarder, qso))) return ROUTE.forwarded
+    const passesOn = forwarder => serves(forwarder, accounts, qso.myCall) && !cameFromFarEnd(forwarder, qso) && !bypassedIds.includes(forwarder.id)
+    if (forwarders.some(passesOn)) return ROUTE.forwarded
     if (serves(account, accounts, qso.myCall)) return ROUTE.direct
     if (siblings.some(sibling => serves(sibling, accounts, qso.myCall))) return ROUTE.sibling
     // The first account speaks for the service, so that such a contact is counted once.

@@ -39,11 +39,19 @@ export function createRuns ({ changes }) {
     return laneOf(accountId).inTurn(work)
   }
 
+  /** Stops the accounts' runs, and starts no other until `work` is over. */
+  function interruptAll (accountIds, work) {
+    accountIds.forEach(cancel)
+    // Always taken in one order, so that two callers cannot each hold a lane that the other waits for.
+    return [...accountIds].sort().reduce((inner, accountId) => () => interrupt(accountId, inner), work)()
+  }
+
   return {
     start,
     cancel,
     interrupt,
+    interruptAll,
     running: () => ({ ...running }),
-    stopAll: () => Promise.all(Array.from(lanes.keys(), accountId => interrupt(accountId, () => {})))
+    stopAll: () => interruptAll(Array.from(lanes.keys()), () => {})
   }
 }

@@ -51,6 +51,7 @@ async function sendDue (run, tried) {
 
   for (let after = 0; ;) {
     stopIfCancelled(run.signal)
+    run.view = await ledger.current(run.view)
     const seqs = await seqsWithStatus(db.sql, account.seq, { statuses, after, limit: service.batchSize })
     if (seqs.length === 0) return tried.size > triedBefore
     after = seqs[seqs.length - 1]

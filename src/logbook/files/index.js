@@ -25,10 +25,13 @@ export function createFiles ({ db, settings, clock, sync, lookup }) {
     return result
   }
 
+  const writeWithoutSync = work => sync.whileStopped(() => write(work))
+
   async function restoreBackup (file, backup, step) {
     // Sync must have seen the latest edits, so that what it knows here can win over the backup.
     await sync.overview()
-    const { head, wasEmpty, tally } = await write(sql => restore(sql, file, backup, { kinds: sync.services.map(({ kind }) => kind), at: now(), step }))
+    const kinds = sync.services.map(({ kind }) => kind)
+    const { head, wasEmpty, tally } = await writeWithoutSync(sql => restore(sql, file, backup, { kinds, at: now(), step }))
     settings.merge(restoredSettings(settings.get(), head.settings, wasEmpty))
 
     const accounts = await sync.accounts.missingCredentials()
@@ -54,7 +57,7 @@ export function createFiles ({ db, settings, clock, sync, lookup }) {
 
     pastImports: () => pastImports(db.sql),
     standingOfImport: id => standingOfImport(db.sql, id),
-    undoImport: (id, { trashAll } = {}) => write(sql => undoImport(sql, id, { trashAll, at: now() })),
+    undoImport: (id, { trashAll } = {}) => writeWithoutSync(sql => undoImport(sql, id, { trashAll, at: now() })),
 
     /** `format` is 'adif' or 'csv'. The text goes to `append`, a piece at a time. */
     exportLog ({ format, selection = {}, append, ...watchers }) {
@@ -71,12 +74,13 @@ export function createFiles ({ db, settings, clock, sync, lookup }) {
 
     /** Accounts and settings stay, and nothing is deleted at any service. */
     async eraseLog () {
-      for (const { id } of await sync.accounts.list()) sync.cancel(id)
-      await write(async sql => {
+      await writeWithoutSync(async sql => {
         await eraseSyncState(sql)
         await eraseEntryState(sql)
         for (const table of ['qsos', 'imports', 'user_fields', 'call_grids']) await sql(`DELETE FROM ${table}`)
       })
+      // The cache would still tell who was worked.
+      await lookup.clearCache()
       // Deleted rows would otherwise stay readable in the file.
       for (const statement of ['VACUUM', 'PRAGMA wal_checkpoint(TRUNCATE)']) await db.sql(statement)
     }
@@ -87,8 +91,8 @@ function explainFullDisk (error) {
   throw DISK_FULL.test(error.message) ? new Problem('files.diskFull') : error
 }
 
-/** A new phone takes the backup's settings. One that is in use keeps its own, and only has its blanks filled. */
-function restoredSettings (current, backedUp, takesAll) {
+/** A new phone takes the backup's settings, and one in use only has its blanks filled. Opening the bridge's port is left to the operator. */
+function restoredSettings (current, { n1mmOn, ...backedUp }, takesAll) {
   const isTaken = ([name, value]) => typeof value === typeof current[name] && value !== '' && (takesAll || current[name] === '')
   return { ...Object.fromEntries(Object.entries(backedUp).filter(isTaken)), welcomed: current.welcomed || Boolean(backedUp.welcomed) }
 }

@@ -128,6 +128,36 @@ describe.each(['json', 'csv'])('a %s backup', format => {
   })
 })
 
+it('restores the bridge\'s port, and leaves switching it on to the operator', async () => {
+  const [old, fresh] = [await openTestApp({ settings: { n1mmOn: true, n1mmPort: 12061 } }), await openNewPhone()]
+  await importInto(fresh, await backupOf(old, 'json'))
+
+  expect(fresh.settings.get()).toMatchObject({ n1mmOn: false, n1mmPort: 12061 })
+})
+
+it.each([['ends', 601], ['is cancelled', 1]])('keeps a contact that is saved during a restore that %s', async (ending, count) => {
+  const [old, fresh] = [await openSyncedApp(), await openNewPhone()]
+  await old.addAll(sampleContacts({ count: 600 }))
+  const controller = new AbortController()
+  let saving
+  function onProgress () {
+    saving ??= fresh.station.logbook.add(contact())
+    if (ending === 'is cancelled') controller.abort()
+  }
+
+  await Promise.allSettled([importInto(fresh, await backupOf(old, 'json'), { signal: controller.signal, onProgress })])
+
+  expect([await saving, await fresh.station.logbook.count()]).toMatchObject([{ call: 'K1AB' }, count])
+})
+
+it('leaves no looked-up callsign or photo when the log is erased', async () => {
+  const app = await openBusyApp()
+  await app.device.photos.write('k1ab.jpg', 'AAAA')
+  await app.station.files.eraseLog()
+
+  expect(await app.station.lookup.cacheSize()).toEqual({ callsigns: 0, photoBytes: 0 })
+})
+
 it('makes a CSV backup of one row a contact', async () => {
   const app = await openSyncedApp()
   await app.addAll(['K1AB', 'K2CD'].map(call => contact({ call, comment: '@home' })))

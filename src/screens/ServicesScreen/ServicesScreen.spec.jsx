@@ -181,6 +181,38 @@ it.each([['Delete there', 21], ['Leave them there', 0]])('asks before many delet
   expect(remote.removed).toHaveLength(removed)
 })
 
+it.each([['Move to trash', 0], ['Keep them', 21]])('asks before many contacts deleted at the service leave the log: %s', async (answer, kept) => {
+  const service = createFakeService({ abilities: { bringsEdits: true } })
+  const records = sampleContacts({ count: 21 }).map((qso, index) => ({ qso, remoteId: `r${index}` }))
+  service.remote.downloads = records
+  const { station, remote } = await renderCards({ qsos: [], services: [service], prepare: ({ station }, { id }) => station.sync.download(id) })
+  remote.downloads = records.map(({ remoteId }) => ({ remoteId, deleted: true }))
+  await press('Sync FROM, Stand-in')
+  await screen.findByText('21 contacts were deleted there.')
+  expect(await station.logbook.count()).toBe(21)
+
+  await press('Decide, Stand-in')
+  await press(answer)
+
+  await screen.findByText('Up to date')
+  expect(await station.logbook.count()).toBe(kept)
+})
+
+it('pages through a long list of contacts, forwards and back', async () => {
+  const calls = Array.from({ length: 30 }, (_, index) => `N${index}X`)
+  await renderCards({ qsos: calls.map(call => contact({ call })) })
+  const listed = () => screen.getAllByText(/^N\d+X$/).map(({ props }) => props.children)
+  await press('30 pending, Stand-in')
+  await waitFor(() => expect(listed()).toEqual(calls.slice(0, 25)))
+
+  await press('Next')
+  await waitFor(() => expect(listed()).toEqual(calls.slice(25)))
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled()
+
+  await press('Previous')
+  await waitFor(() => expect(listed()).toEqual(calls.slice(0, 25)))
+})
+
 it('says on the far end\'s card that its contacts are forwarded', async () => {
   const services = [createFakeService(), createFakeService({ kind: 'far', name: 'Far End' })]
   services[0].remote.forwardsTo = ['far']
