@@ -22,6 +22,8 @@ export async function startNetwork (simulators) {
     const intercept = interceptors.shift()
     writeReply(response, await (intercept ? intercept(answer, request) : answer()))
   })
+  // On a busy machine an idle connection would be closed just as it is used again, which looks like an outage.
+  server.keepAliveTimeout = 0
   await once(server.listen(0, '127.0.0.1'), 'listening')
 
   return {
