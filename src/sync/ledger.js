@@ -4,6 +4,7 @@ import { allAccounts, changeAccount } from '../logbook/accountStore'
 import { copiesOf, linkCounts, linksOfAccount, sameLink, saveLinks, seqsWithStatus } from '../logbook/linkStore'
 import { qsosBySeq } from '../logbook/qsoReads'
 import { latestRevision, qsosChangedAfter } from '../logbook/revisions'
+import { chunked } from '../tools/lists'
 import { Problem } from '../tools/problem'
 import { sameKey } from '../tools/qsoKey'
 import { createQueue } from '../tools/queue'
@@ -14,7 +15,7 @@ import { withBypasses } from './bypasses'
 import { createRouter, forwardersTo, routingOf } from './routing'
 import { serviceFor } from './serviceData'
 
-const LINKS_PER_STEP = 500
+export const LINKS_PER_STEP = 250
 
 export function createLedger ({ db, clock, build, secrets, services }) {
   const inTurn = createQueue()
@@ -121,7 +122,12 @@ export async function keepingUp (sql, { account }, work) {
 
 /** Passes each contact's link through `change (link, qso)`, assesses it and stores it. Resolves to each `{ qso, link }`. */
 export async function changeLinks (sql, view, seqs, change = link => link) {
-  return changeLinksOf(sql, view, await qsosBySeq(sql, seqs), change)
+  const entries = []
+  for (const step of chunked(seqs, LINKS_PER_STEP)) {
+    if (entries.length > 0) await view.breathe()
+    entries.push(...await changeLinksOf(sql, view, await qsosBySeq(sql, step), change))
+  }
+  return entries
 }
 
 export async function changeLinksOf (sql, view, qsos, change) {

@@ -6,7 +6,7 @@ import { stopIfCancelled } from '../tools/problem'
 import { keyOf } from '../tools/qsoKey'
 
 import { DUE } from './assess'
-import { changeLinks } from './ledger'
+import { changeLinks, LINKS_PER_STEP } from './ledger'
 import { sendableStatuses } from './questions'
 import { recover, sentAsOf } from './recovery'
 import { sendDeletions } from './removal'
@@ -80,6 +80,7 @@ async function attemptsFor (run, entries, tried) {
   const attempts = []
   for (const entry of entries) {
     tried.add(`${entry.qso.seq} ${entry.qso.revision}`)
+    if (tried.size % LINKS_PER_STEP === 0) await run.clock.breathe()
     const { qso, link } = await recover(run, entry)
     if (!DUE.includes(link.status)) continue
     const hash = hashOf(run.view.service, qso)
