@@ -11,6 +11,7 @@ import { WebSocketServer } from 'ws'
 import { serveCalls } from './calls'
 
 const CONTENT_TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.css': 'text/css', '.ttf': 'font/ttf', '.png': 'image/png' }
+const NORMAL_CLOSURE = 1000
 const CONTENT_POLICY = "default-src 'self' data: blob:; style-src 'self' 'unsafe-inline'; frame-ancestors 'none'"
 
 /** Resolves to the address to open. */
@@ -32,7 +33,14 @@ export async function startHost ({ port, pageFolder, ...options }) {
   const host = `127.0.0.1:${server.address().port}`
   const hasToken = request => request.url === `/?token=${token}`
   const verifyClient = ({ req, origin }) => req.headers.host === host && origin === `http://${host}` && hasToken(req)
-  new WebSocketServer({ server, verifyClient, maxPayload: 0 }).on('connection', socket => serveCalls(socket, options))
+  const sockets = new WebSocketServer({ server, verifyClient, maxPayload: 0 })
+  sockets.on('connection', socket => {
+    // Two pages would be two apps on one log, each sending the same contacts.
+    for (const other of sockets.clients) {
+      if (other !== socket) other.close(NORMAL_CLOSURE, 'common.previewMoved')
+    }
+    serveCalls(socket, options)
+  })
 
   return `http://${host}/?token=${token}`
 }

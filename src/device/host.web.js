@@ -19,13 +19,14 @@ socket.addEventListener('message', ({ data }) => {
   awaited.delete(message.id)
 })
 
-const HOST_GONE = { error: { key: 'common.previewStopped' } }
-closed.then(() => awaited.forEach(settle => settle(HOST_GONE)))
+// A host that closes the line on purpose gives a message key as its reason.
+const hostGone = closed.then(({ reason }) => ({ error: { key: reason || 'common.previewStopped' } }))
+hostGone.then(failure => awaited.forEach(settle => settle(failure)))
 
 export async function callHost (method, ...args) {
   if (socket.readyState === WebSocket.CONNECTING) await Promise.race([opened, closed])
   const { result, error } = await new Promise(resolve => {
-    if (socket.readyState !== WebSocket.OPEN) return resolve(HOST_GONE)
+    if (socket.readyState !== WebSocket.OPEN) return resolve(hostGone)
     awaited.set(++lastId, resolve)
     socket.send(JSON.stringify({ id: lastId, method, args }))
   })

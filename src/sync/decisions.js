@@ -15,7 +15,7 @@ import { ANOTHER_VERSION, hashOf } from './sentHash'
 
 const CONTACTS_PER_STEP = 500
 
-export function createDecisions ({ db, clock, logbook, ledger }) {
+export function createDecisions ({ db, clock, logbook, ledger, answering }) {
   const queued = link => ({ ...link, status: 'pending', unasked: undefined, restingHash: undefined })
 
   async function changeContacts (accountId, qsoIds, change) {
@@ -37,9 +37,13 @@ export function createDecisions ({ db, clock, logbook, ledger }) {
     /** `choice` is 'all', 'alreadyThere', or 'from' with a day. Contacts before that day are skipped until they are edited or retried. */
     async answerBacklog (accountId, { choice, from }) {
       const view = await ledger.view(accountId)
+      answering.add(accountId)
       await ledger.changeEvery(view, { statuses: ['backlog'] }, (link, qso) => {
         if (choice === 'alreadyThere') return assumedSent(view.service, qso, link)
         return choice === 'from' && qso.qsoDateTimeUtc < from ? { ...link, restingHash: hashOf(view.service, qso), restsAs: 'skipped' } : queued(link)
+      }).finally(() => {
+        answering.delete(accountId)
+        db.changes.emit('sync')
       })
       if (choice === 'from') await recheckFarEnds(accountId)
     },

@@ -19,7 +19,8 @@ import { upload } from './upload'
 
 export function createSync (stationParts) {
   const { services, db } = stationParts
-  const parts = { ...stationParts, ledger: createLedger(stationParts), runs: createRuns(db) }
+  // `answering` holds the ids of the accounts whose backlog answer is still being written down.
+  const parts = { ...stationParts, ledger: createLedger(stationParts), runs: createRuns(db), answering: new Set() }
   const run = createRunner(parts)
   const accounts = createAccounts(parts)
   const status = createStatus(parts)

@@ -78,6 +78,34 @@ it('keeps no link of an account that is removed while its backlog is being answe
   expect(await app.device.driver.execute('SELECT count(*) AS count FROM links', [])).toEqual([{ count: 0 }])
 })
 
+it('neither asks again nor sends the rest while a backlog answer is being written down', async () => {
+  const app = await openSyncedApp()
+  await app.addAll(sampleContacts({ count: 1100 }))
+  await app.card()
+  const seen = []
+  jest.spyOn(app.clock, 'breathe').mockImplementationOnce(async () => { seen.push((await app.card()).questions.backlog) })
+    .mockImplementationOnce(async () => { seen.push((await app.syncTo()).sent) })
+
+  await app.station.sync.answerBacklog(app.account.id, { choice: 'alreadyThere' })
+
+  expect([seen, (await app.counts()).sent]).toEqual([[0, 0], 1100])
+})
+
+it('asks again about many deletions when those that were agreed to were undone', async () => {
+  const app = await openSyncedApp()
+  const { sync, logbook } = app.station
+  await app.addAll(sampleContacts({ count: 21 }))
+  await app.syncTo()
+  await logbook.trash({})
+  await sync.answerDeletes(app.account.id, true)
+  await logbook.untrash({})
+  await app.syncTo()
+
+  await logbook.trash({})
+
+  expect([await app.syncTo(), await app.card()]).toMatchObject([{ removed: 0 }, { questions: { deletes: 21 } }])
+})
+
 it('sends nothing again, and revives nothing, for an account that is removed, added again and synced', async () => {
   const app = await openSyncedApp()
   const { sync, logbook } = app.station

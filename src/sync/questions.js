@@ -8,10 +8,11 @@ const MOST_UNASKED_DELETES = 20
 export const isLargeBacklog = count => count > MOST_UNASKED_UPLOADS
 export const areManyDeletes = (count, agreed = 0) => count > Math.max(MOST_UNASKED_DELETES, agreed)
 
-export async function sendableStatuses ({ ledger, runs, view }) {
+export async function sendableStatuses ({ ledger, runs, answering, view }) {
   // While a download is still bringing contacts in, nobody knows how large the backlog will be.
   const isGrowing = Object.values(runs.running()).some(({ direction }) => direction === 'down')
-  return isGrowing || isLargeBacklog(await ledger.count(view, ['backlog'])) ? DUE.filter(status => status !== 'backlog') : DUE
+  const isUndecided = isGrowing || answering.has(view.account.id) || isLargeBacklog(await ledger.count(view, ['backlog']))
+  return isUndecided ? DUE.filter(status => status !== 'backlog') : DUE
 }
 
 export async function mayDelete ({ ledger, view }) {

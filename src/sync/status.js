@@ -15,7 +15,7 @@ const NO_COUNTS = { pending: 0, error: 0, backlog: 0, waiting: 0, refused: 0, sk
 /** 'due' stands for pending, error and backlog together. */
 const statusesOf = status => status === 'due' ? DUE : [status]
 
-export function createStatus ({ db, services, ledger }) {
+export function createStatus ({ db, services, ledger, answering }) {
   /** Each account, with its `abilities`, `counts` by status, open `questions`, and the kinds that it is `forwardedBy`. */
   async function overview () {
     const accounts = await ledger.follow()
@@ -25,7 +25,7 @@ export function createStatus ({ db, services, ledger }) {
       const counts = { ...NO_COUNTS }
       for (const { status, count } of rowsOf.get(account.seq) ?? []) counts[status] += count
       const questions = {
-        backlog: type === 'live' && isLargeBacklog(counts.backlog) ? counts.backlog : 0,
+        backlog: type === 'live' && isLargeBacklog(counts.backlog) && !answering.has(account.id) ? counts.backlog : 0,
         deletes: areManyDeletes(counts.deleting, account.deletesAgreed) ? counts.deleting : 0,
         remoteDeletes: account.remoteDeletes.length
       }

@@ -19,6 +19,7 @@ export async function upload (run) {
   const { ledger, tally } = run
   Object.assign(tally, { sent: 0, duplicates: 0, removed: 0, refused: 0, waiting: 0, failed: 0 })
   await wakeWaiting(run)
+  await dropSpentConsent(run)
 
   if (await ledger.count(run.view, [...await sendableStatuses(run), 'deleting']) > 0) {
     if (run.view.service.refreshesBeforeSync) await testAccount(run)
@@ -37,6 +38,11 @@ async function wakeWaiting ({ ledger, view, session, db }) {
   if (!view.account.hasPutOff) return
   await ledger.changeEvery(view, { statuses: ['waiting'] }, link => ({ ...link, restingHash: undefined }))
   await db.transaction(sql => session.store(sql, { hasPutOff: undefined }))
+}
+
+/** Agreeing to deletions that were then undone is no consent to later ones. */
+async function dropSpentConsent ({ ledger, view, session, db }) {
+  if (view.account.deletesAgreed && await ledger.count(view, ['deleting']) === 0) await db.transaction(sql => session.store(sql, { deletesAgreed: undefined }))
 }
 
 /** One pass over what is due. `tried` holds the versions already sent in this run. Resolves to whether it sent any. */

@@ -25,6 +25,7 @@ export const common = {
   unexpected: 'Something went wrong: {{detail}}',
   crashed: 'Ham Logbook could not go on',
   newerDatabase: 'This log was saved by a newer release of Ham Logbook. It has not been touched. Update the app to open it.',
+  previewMoved: 'The log is now open in another tab. Reload this page to use it here.',
   previewStopped: 'The preview has stopped. Start ham-logbook again and open the address that it prints.',
   practice: 'Practice: sample log, simulated services',
   screens: {

@@ -36,6 +36,7 @@ export const services = {
     stations_other: '{{count}} station profiles: {{names}}',
     noStations: 'The server has no station profile yet. Add one there, then test again.',
     noStationFor: 'The server has no station profile for {{call}}. Add one there.',
+    noStationAt: 'The server has no station profile with your callsign in grid {{grid}}. Add one there, then retry.',
     stationGone: 'A station profile is no longer open to this key. Check the profiles on the server.',
     notThere: 'Nothing at this address answers as a logbook. Check the address, and any folder in it.',
     nameTooLong: 'The server takes names of up to {{most}} characters. Shorten the name.',

@@ -158,7 +158,7 @@ describe('the second API', () => {
     const elsewhere = await app.add({ call: 'K2CD', myGrid: 'EM12ab' })
 
     expect(await app.syncTo()).toMatchObject({ sent: 1, refused: 1 })
-    expect(await app.reasonOf(elsewhere)).toMatch(/^Differing locator EM12ab/)
+    expect(await app.reasonOf(elsewhere)).toMatch(/no station profile with your callsign in grid EM12ab/)
   })
 
   it('goes on uploading when the token may not delete', async () => {
