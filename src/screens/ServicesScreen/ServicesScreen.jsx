@@ -1,6 +1,6 @@
 // Logging Services: a card for each service that is in use, then a line for each that is not.
 
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from 'react-native-paper'
@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen'
 import { HeldRow } from '../components/HeldRow'
 import { isLive } from '../components/syncWords'
 import { Tip } from '../components/Tip'
+import { useMinute } from '../components/useMinute'
 
 import { ActivationRow } from './components/ActivationRow'
 import { ExportCard } from './components/ExportCard'
@@ -31,15 +32,19 @@ export function ServicesScreen () {
   const query = useAccountsQuery()
   const isCatchingUp = useHasLasted(query.isFetching)
   const accounts = query.data
+  const scrollRef = useRef()
+  // Back to the top, where a new account's card appears.
+  useEffect(() => { scrollRef.current?.scrollTo({ y: 0, animated: false }) }, [accounts?.length])
+  // The cards tell how long ago things happened.
+  useMinute()
   const title = t('serviceCards.title')
   if (!accounts) return <Screen title={title}><QueryPlacard query={query} /></Screen>
 
   const accountOf = ({ kind }) => accounts.find(account => account.kind === kind)
   const unused = type => services.filter(service => service.type === type && !accountOf(service))
 
-  // The key takes the list back to its top, where a new account's card appears.
   return (
-    <Screen key={accounts.length} title={title} footer={accounts.some(isLive) && <SyncAllBar accounts={accounts} />}>
+    <Screen scrollRef={scrollRef} title={title} footer={accounts.some(isLive) && <SyncAllBar accounts={accounts} />}>
       <HeldRow />
       <ActivationRow />
       {isCatchingUp && <Note icon='timer-sand' style={styles.margin}>{t('serviceCards.checking')}</Note>}

@@ -7,6 +7,7 @@ import { press, type } from '../../mocks/renderApp'
 import { sampleContacts } from '../../mocks/sampleLog'
 import { cardOf, flip, renderServices } from '../../mocks/servicesScreen'
 import { contact } from '../../mocks/testStation'
+import { MINUTE } from '../../tools/time'
 
 import { PANELS } from './panels'
 
@@ -131,6 +132,15 @@ it('gives the last download as total and new', async () => {
   expect(await screen.findByText(/^Last download .*: 2 total, 1 new$/)).toBeTruthy()
 })
 
+it('lets the age of the last download grow while the screen is open', async () => {
+  const { clock } = await renderCards({ prepare: ({ station }, { id }) => station.sync.download(id) })
+  await screen.findByText(/^Last download a few seconds ago/)
+
+  await act(async () => clock.advance(5 * MINUTE))
+
+  await screen.findByText(/^Last download 5 minutes ago/)
+})
+
 it('asks before a full download that its service warns of', async () => {
   const { remote } = await renderCards({ services: [createFakeService({ manualDownloadWarning: 'sync.fault.outage' })] })
   await press('More, Stand-in')
@@ -253,6 +263,21 @@ describe('Sync all', () => {
 
     await screen.findByText('Sync finished')
     expect(services.flatMap(({ remote }) => remote.uploads)).toEqual([])
+  })
+
+  it('keeps its Stop button and its summary when an account is added meanwhile', async () => {
+    const { station, remote } = await renderCards({ qsos: [] })
+    let answer
+    remote.before = () => new Promise(resolve => { answer = resolve })
+    await press('Sync all')
+    await screen.findByText('Downloading…')
+
+    await act(() => station.sync.accounts.create('fake', { token: 'other' }, { calls: ['N0CALL/P'] }))
+    await screen.findByText('N0CALL/P')
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeTruthy()
+    answer()
+
+    await screen.findByText('Sync finished')
   })
 
   it('holds back a first upload whose question is declined', async () => {
