@@ -19,6 +19,8 @@ export function buildTheme ({ dark, fontScale }) {
     fonts: Object.fromEntries(Object.entries(base.fonts).map(([variant, font]) => [variant, scaledFont(variant, font, fontScale)])),
     typefaces: FONTS,
     fontScale,
+    // Beyond this the words need the room of any icon that only decorates them.
+    hasRoomForIcons: fontScale <= 1.6,
     space: steps => Math.round(steps * unit),
     iconSize: Math.round(3 * unit),
     touchSize: 48,

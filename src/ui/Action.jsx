@@ -1,14 +1,42 @@
-// A Paper button that is large enough for a thumb.
+// A button that is large enough for a thumb. Paper's cuts its label to one line, where this one wraps.
 
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
+import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
 
-/** `aria-label` is for a button whose label alone does not say what it acts on. Paper gives only its own prop to the part that is pressed. */
-export function Action ({ label, 'aria-label': spokenName = label, ...props }) {
+const COLORS_OF = {
+  text: { ink: 'primary' },
+  outlined: { ink: 'primary', edge: 'outline' },
+  contained: { ink: 'onPrimary', fill: 'primary' },
+  'contained-tonal': { ink: 'onSecondaryContainer', fill: 'secondaryContainer' }
+}
+
+/** `aria-label` is for a button whose label alone does not say what it acts on. */
+export function Action ({ label, mode = 'text', icon, textColor, compact, loading, disabled, style, ...props }) {
   const styles = useStyles(stylesFor)
-  return <Button contentStyle={styles.content} labelStyle={styles.label} accessibilityLabel={spokenName} {...props}>{label}</Button>
+  const { colors, fonts, hasRoomForIcons } = useTheme()
+  const { ink, edge, fill } = COLORS_OF[mode]
+  const color = disabled ? colors.onSurfaceDisabled : textColor ?? colors[ink]
+  const paint = role => role ? colors[disabled ? 'surfaceDisabled' : role] : 'transparent'
+  const size = fonts.labelLarge.lineHeight
+
+  return (
+    <TouchableRipple
+      borderless
+      role='button'
+      aria-label={label}
+      aria-disabled={Boolean(disabled)}
+      disabled={disabled}
+      style={[styles.button, { backgroundColor: paint(fill), borderColor: paint(edge) }, style]}
+      {...props}
+    >
+      <View style={[styles.content, (compact || mode === 'text') && styles.compact]}>
+        {loading ? <ActivityIndicator aria-hidden size={size} color={color} /> : icon && hasRoomForIcons && <Icon source={icon} size={size} color={color} />}
+        <Text variant='labelLarge' style={[styles.label, { color }]}>{label}</Text>
+      </View>
+    </TouchableRipple>
+  )
 }
 
 /** Buttons side by side, on as many lines as they need. */
@@ -18,7 +46,9 @@ export function ActionRow ({ style, children }) {
 }
 
 const stylesFor = ({ touchSize, space }) => ({
-  content: { minHeight: touchSize },
-  label: { flexShrink: 1 },
+  button: { maxWidth: '100%', minWidth: touchSize, minHeight: touchSize, justifyContent: 'center', borderWidth: 1, borderRadius: space(1) },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space(0.75), paddingHorizontal: space(2), paddingVertical: space(0.5) },
+  compact: { paddingHorizontal: space(1) },
+  label: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space(1) }
 })

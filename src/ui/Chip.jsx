@@ -13,14 +13,15 @@ export function Chip ({ label, icon, chosen, ...props }) {
     <Pressable role='button' aria-label={label} style={({ pressed }) => [styles.target, pressed && styles.pressed]} {...props}>
       <View style={[styles.chip, chosen && styles.chosen]}>
         <Icon source={chosen ? 'check' : icon} size={fonts.labelLarge.lineHeight} color={colors.primary} />
-        <Text variant='labelLarge'>{label}</Text>
+        <Text variant='labelLarge' style={styles.label}>{label}</Text>
       </View>
     </Pressable>
   )
 }
 
 const stylesFor = ({ colors, space, touchSize }) => ({
-  target: { minHeight: touchSize, justifyContent: 'center', paddingVertical: space(0.5) },
+  target: { maxWidth: '100%', minHeight: touchSize, justifyContent: 'center', paddingVertical: space(0.5) },
+  label: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
   chip: {
     flexDirection: 'row',

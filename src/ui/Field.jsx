@@ -3,12 +3,15 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { HelperText, TextInput, useTheme } from 'react-native-paper'
+import { HelperText, Text, TextInput, useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false }
 const CAPITALS = { ...VERBATIM, autoCapitalize: 'characters' }
+
+// Paper's floating label is 12 dp at any text size, so beyond this the label stands above the input.
+const LARGEST_SCALE_WITH_FLOATING_LABEL = 1.3
 
 const KINDS = {
   text: {},
@@ -29,7 +32,8 @@ const KINDS = {
 export function Field ({ kind = 'text', prominent, label, value, onChange, error, warning, hint, style, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
-  const { dark } = useTheme()
+  const { dark, fontScale } = useTheme()
+  const floats = fontScale <= LARGEST_SCALE_WITH_FLOATING_LABEL
   const [revealed, setRevealed] = useState(false)
   const { input, mono, tidy } = KINDS[kind]
   const note = error ?? warning ?? hint
@@ -47,9 +51,10 @@ export function Field ({ kind = 'text', prominent, label, value, onChange, error
 
   return (
     <View style={style}>
+      {!floats && <Text aria-hidden variant='bodySmall' style={styles.label}>{label}</Text>}
       <TextInput
         mode='outlined'
-        label={label}
+        label={floats ? label : undefined}
         aria-label={label}
         value={value ?? ''}
         onChangeText={text => onChange(tidy ? tidy(text) : text)}
@@ -76,6 +81,7 @@ const stylesFor = ({ colors, fonts, typefaces }) => ({
   prominent: { fontSize: fonts.titleLarge.fontSize },
   monoStrong: { fontFamily: typefaces.monoStrong, color: colors.primary },
   mono: { fontFamily: typefaces.mono },
+  label: { color: colors.onSurfaceVariant },
   note: fonts.bodySmall,
   warning: { color: colors.caution }
 })

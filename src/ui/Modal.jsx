@@ -14,8 +14,10 @@ export function Modal ({ title, actions, onDismiss, children }) {
     <Portal>
       <KeyboardAvoidingView behavior='padding' style={styles.frame}>
         <Dialog visible dismissable={Boolean(onDismiss)} dismissableBackButton={Boolean(onDismiss)} onDismiss={onDismiss} style={styles.dialog}>
-          <Text role='heading' variant='titleLarge' style={styles.title}>{title}</Text>
-          <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>{children}</ScrollView>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' style={styles.scroller} contentContainerStyle={styles.body}>
+            <Text role='heading' variant='titleLarge' style={styles.title}>{title}</Text>
+            {children}
+          </ScrollView>
           <ActionRow style={styles.actions}>{actions}</ActionRow>
         </Dialog>
       </KeyboardAvoidingView>
@@ -23,10 +25,12 @@ export function Modal ({ title, actions, onDismiss, children }) {
   )
 }
 
-const stylesFor = ({ space, readingWidth }) => ({
+const stylesFor = ({ fonts, fontScale, space, readingWidth }) => ({
   frame: { flex: 1 },
   dialog: { maxHeight: '90%', width: '90%', maxWidth: readingWidth * 0.7, alignSelf: 'center', marginHorizontal: 0 },
-  title: { marginHorizontal: space(2.5), marginBottom: space(1) },
-  body: { paddingHorizontal: space(2.5), paddingVertical: space(1), gap: space(1.5) },
-  actions: { justifyContent: 'flex-end', padding: space(1.5) }
+  scroller: { outlineWidth: 0 },
+  // Beyond 160% a title would take a line for each word.
+  title: { fontSize: fonts.titleLarge.fontSize * Math.min(1, 1.6 / fontScale), lineHeight: fonts.titleLarge.lineHeight * Math.min(1, 1.6 / fontScale) },
+  body: { paddingHorizontal: space(2.5), paddingBottom: space(1), gap: space(1.5) },
+  actions: { justifyContent: 'flex-end', rowGap: 0, padding: space(1.5) }
 })

@@ -11,12 +11,12 @@ import { Action, ActionRow } from './Action'
 
 export function Placard ({ icon, title, text, children }) {
   const styles = useStyles(stylesFor)
-  const { colors, space } = useTheme()
+  const { colors, space, hasRoomForIcons } = useTheme()
   return (
     <View style={styles.placard}>
-      <Icon source={icon} size={space(7)} color={colors.primary} />
+      {hasRoomForIcons && <Icon source={icon} size={space(7)} color={colors.primary} />}
       {Boolean(title) && <Text role='heading' variant='titleLarge' style={styles.title}>{title}</Text>}
-      {Boolean(text) && <Text variant='bodyLarge' style={styles.text}>{text}</Text>}
+      {Boolean(text) && <Text variant='bodyMedium' style={styles.text}>{text}</Text>}
       <ActionRow style={styles.actions}>{children}</ActionRow>
     </View>
   )
@@ -40,5 +40,5 @@ const stylesFor = ({ colors, space }) => ({
   placard: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space(3), gap: space(1.5) },
   title: { textAlign: 'center' },
   text: { textAlign: 'center', color: colors.onSurfaceVariant },
-  actions: { justifyContent: 'center' }
+  actions: { alignSelf: 'stretch', justifyContent: 'center' }
 })

@@ -1,19 +1,18 @@
 // The lines of a settings list: an icon, a title and the current value.
 
 import { View } from 'react-native'
-import { Icon, Switch, Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
 
-// Beyond this the words need the icon's room, or a callsign breaks in two on a small phone.
-const LARGEST_SCALE_WITH_ICON = 1.6
+import { Toggle } from './Toggle'
 
 export function Row ({ icon, title, value, trailing, onPress, ...props }) {
   const styles = useStyles(stylesFor)
-  const { colors, iconSize, fontScale } = useTheme()
+  const { colors, iconSize, hasRoomForIcons } = useTheme()
   const content = (
     <View style={styles.row}>
-      {Boolean(icon) && fontScale <= LARGEST_SCALE_WITH_ICON && <Icon source={icon} size={iconSize} color={colors.onSurfaceVariant} />}
+      {Boolean(icon) && hasRoomForIcons && <Icon source={icon} size={iconSize} color={colors.onSurfaceVariant} />}
       <View style={styles.words}>
         <Text variant='bodyLarge'>{title}</Text>
         {Boolean(value) && <Text variant='bodyMedium' style={styles.value}>{value}</Text>}
@@ -27,7 +26,7 @@ export function Row ({ icon, title, value, trailing, onPress, ...props }) {
 }
 
 export function SwitchRow ({ on, onChange, disabled, ...props }) {
-  return <Row {...props} trailing={<Switch aria-label={props.title} value={on} disabled={disabled} onValueChange={onChange} />} />
+  return <Row {...props} trailing={<Toggle label={props.title} on={on} disabled={disabled} onChange={onChange} />} />
 }
 
 export function RowHeading ({ children }) {

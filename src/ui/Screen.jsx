@@ -40,8 +40,8 @@ export function Screen ({ title, actions, home = false, scrolls = true, padded =
 const stylesFor = ({ colors, fonts, fontScale, space, readingWidth }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   bar: { backgroundColor: colors.bar },
-  // The bar cannot wrap, so its title stops growing at 120%.
-  title: { flex: 1, color: colors.onBar, fontSize: fonts.titleLarge.fontSize * Math.min(1, 1.2 / fontScale) },
+  // The bar cannot wrap, so its title does not grow with the text.
+  title: { flex: 1, color: colors.onBar, fontSize: fonts.titleLarge.fontSize * Math.min(1, 1 / fontScale) },
   homeTitle: { marginLeft: space(1.5) },
   page: { flexGrow: 1, width: '100%', maxWidth: readingWidth, alignSelf: 'center' },
   padded: { padding: space(2), gap: space(2) }

@@ -41,7 +41,7 @@ export function LogScreen ({ navigation }) {
 
   const header = (
     <>
-      <Tip screen='Log' />
+      {!filter.narrows && <Tip screen='Log' />}
       <HeldRow />
       <LogSummary filter={filter} onSelect={picks.start} onExport={() => exporting.start(filter.selection)} />
     </>

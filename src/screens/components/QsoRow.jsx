@@ -63,7 +63,7 @@ function Lines ({ qso, withDay }) {
         <Text variant='labelLarge'>{qso.band}</Text>
         <Text variant='labelLarge' style={styles.mode}>{modeLabel(qso)}</Text>
       </View>
-      <View style={[styles.line, styles.secondLine]}>
+      <View style={[styles.line, !withDay && styles.secondLine]}>
         <Text variant='bodySmall' style={styles.figures}>
           {joined([withDay && utcDay(qso.qsoDateTimeUtc), qso.freqMHz && megahertz(qso.freqMHz), reports], '  ')}
         </Text>
@@ -105,7 +105,7 @@ const stylesFor = ({ colors, space, touchSize, typefaces, fonts, fontScale }) =>
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space(1) },
   // In line with the callsign, past the time's five figures, while there is room for a margin.
   secondLine: { paddingLeft: fontScale <= 1.1 ? fonts.bodyMedium.fontSize * 3 + space(1) : 0 },
-  figures: { fontFamily: typefaces.mono, color: colors.onSurfaceVariant },
+  figures: { flexShrink: 1, fontFamily: typefaces.mono, color: colors.onSurfaceVariant },
   call: { flexShrink: 1, fontFamily: typefaces.monoStrong, color: colors.primary },
   name: { flex: 1, minWidth: fonts.bodyMedium.fontSize * 2.5 },
   mode: { minWidth: fonts.labelLarge.fontSize * 2.5, color: colors.onSurfaceVariant },

@@ -4,8 +4,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../../styles/useStyles'
-import { Action, ActionRow } from '../../../ui/Action'
+import { ActionRow } from '../../../ui/Action'
+import { Chip } from '../../../ui/Chip'
 import { DatesDialog, datesInWords } from '../../components/DatesDialog'
+
+const SCOPE_ICONS = { new: 'playlist-plus', all: 'format-list-bulleted', last: 'repeat' }
 
 export function ChoiceBar ({ choice, offersLast, onChange }) {
   const { t } = useTranslation()
@@ -15,20 +18,20 @@ export function ChoiceBar ({ choice, offersLast, onChange }) {
   return (
     <ActionRow style={styles.bar}>
       {['new', 'all', ...(offersLast ? ['last'] : [])].map(scope => (
-        <Action
+        <Chip
           key={scope}
-          mode={scope === choice.scope ? 'contained-tonal' : 'outlined'}
-          icon={scope === choice.scope ? 'check' : undefined}
+          chosen={scope === choice.scope}
+          icon={SCOPE_ICONS[scope]}
           label={t(`exporting.scopes.${scope}`)}
           onPress={() => onChange({ ...choice, scope })}
         />
       ))}
-      {choice.scope !== 'last' && <Action icon='calendar-range' label={datesInWords(choice, t) || t('exporting.anyDate')} onPress={() => setPickingDates(true)} />}
+      {choice.scope !== 'last' && <Chip icon='calendar-range' label={datesInWords(choice, t) || t('exporting.anyDate')} onPress={() => setPickingDates(true)} />}
       {isPickingDates && <DatesDialog dates={choice} onChoose={dates => onChange({ ...choice, ...dates })} onDismiss={() => setPickingDates(false)} />}
     </ActionRow>
   )
 }
 
 const stylesFor = ({ space }) => ({
-  bar: { paddingHorizontal: space(1.5), paddingTop: space(1.5) }
+  bar: { rowGap: 0, paddingHorizontal: space(1.5), paddingTop: space(1.5) }
 })

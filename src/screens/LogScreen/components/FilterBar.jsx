@@ -14,7 +14,7 @@ import { DatesDialog, datesInWords } from '../../components/DatesDialog'
 export function FilterBar ({ filter: { typed, type, selection, change } }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
-  const { dark } = useTheme()
+  const { dark, fontScale } = useTheme()
   const { data: { bands = [], modes = [] } = {} } = useBandsAndModesQuery()
   const [opened, setOpened] = useState()
   const close = () => setOpened(undefined)
@@ -38,7 +38,7 @@ export function FilterBar ({ filter: { typed, type, selection, change } }) {
       <View style={styles.searchStrip}>
         <Searchbar
           aria-label={t('log.filter.search')}
-          placeholder={t('log.filter.searchHint')}
+          placeholder={t(fontScale > 1.3 ? 'log.filter.search' : 'log.filter.searchHint')}
           searchAccessibilityLabel={t('log.filter.search')}
           clearAccessibilityLabel={t('log.filter.clearSearch')}
           icon='magnify'
@@ -65,7 +65,7 @@ export function FilterBar ({ filter: { typed, type, selection, change } }) {
 }
 
 const stylesFor = ({ colors, space, touchSize }) => ({
-  searchStrip: { paddingHorizontal: space(2), paddingBottom: space(1.5), backgroundColor: colors.bar },
+  searchStrip: { paddingHorizontal: space(2), paddingBottom: space(1), backgroundColor: colors.bar },
   search: { borderRadius: space(1), backgroundColor: colors.background },
   searchText: { minHeight: touchSize, minWidth: 0, paddingLeft: 0 },
   chips: { gap: space(1), paddingHorizontal: space(2) }

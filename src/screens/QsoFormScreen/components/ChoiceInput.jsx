@@ -41,6 +41,6 @@ const Face = memo(function Face (props) {
   return <View aria-hidden><Field editable={false} tabIndex={-1} {...props} /></View>
 })
 
-const stylesFor = () => ({
-  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'flex-end', justifyContent: 'center' }
+const stylesFor = ({ space }) => ({
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'flex-end', justifyContent: 'flex-end', paddingBottom: space(1.5) }
 })

@@ -2,10 +2,11 @@
 
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { IconButton, Switch, Text, useTheme } from 'react-native-paper'
+import { IconButton, Text, useTheme } from 'react-native-paper'
 
 import { useStyles } from '../../../styles/useStyles'
 import { usePrompts } from '../../../ui/Prompts'
+import { Toggle } from '../../../ui/Toggle'
 
 export function AutoSyncRow ({ service, account, name, run, onChange }) {
   const { t } = useTranslation()
@@ -36,7 +37,7 @@ export function AutoSyncRow ({ service, account, name, run, onChange }) {
           onLongPress={tellDirection}
         />
       )}
-      <Switch aria-label={spoken('title')} value={account.autoSync} onValueChange={onChange} />
+      <Toggle label={spoken('title')} on={account.autoSync} onChange={onChange} />
     </View>
   )
 }
