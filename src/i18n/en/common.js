@@ -7,7 +7,6 @@ export const common = {
   save: 'Save',
   edit: 'Edit',
   delete: 'Delete',
-  share: 'Share',
   retry: 'Try again',
   loading: 'Loading',
   show: 'Show {{label}}',
