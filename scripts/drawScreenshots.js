@@ -8,8 +8,8 @@ import { walk } from '../e2e/tour/tour'
 
 const FOLDER = 'docs/screenshots'
 const STOPS = {
-  light: { log: 'log', entry: 'form', services: 'services', explore: 'muf' },
-  dark: { log: 'log', rover: 'rover', explore: 'spots', contact: 'contact' }
+  light: { log: 'log', entry: 'form', services: 'services' },
+  dark: { rover: 'rover', explore: 'muf', contact: 'contact' }
 }
 
 async function draw (colorScheme) {
