@@ -111,4 +111,5 @@ it('gets through a day, and has nothing to send after a restore on an empty inst
 
   await see(/^0 contacts uploaded$/)
   expect(await counts()).toEqual(synced)
+  await page.getByRole('group', { name: 'Wavelog', exact: true }).getByText('Check credentials').waitFor()
 }, 240000)

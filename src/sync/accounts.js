@@ -7,7 +7,7 @@ import { deleteLinksOfAccount } from '../logbook/linkStore'
 import { lastSeq } from '../logbook/qsoWrites'
 import { Problem } from '../tools/problem'
 
-import { cleanValues, missingFrom, problemsIn, splitValues, valuesOf } from './accountValues'
+import { cleanValues, lacksSecrets, missingFrom, problemsIn, splitValues, valuesOf } from './accountValues'
 import { callsAfterReport } from './routing'
 import { serviceFor } from './serviceData'
 
@@ -109,5 +109,14 @@ export function createAccounts ({ db, clock, secrets, services, ledger, runs }) 
     return missing
   }
 
-  return { list: () => allAccounts(db.sql), get, values, problems, create, changesIdentity, update, set, remember, remove, missingCredentials }
+  /** Has the card of each account that cannot sign in say so, in place of a tick from another phone. */
+  async function flagMissingCredentials () {
+    const fault = { type: 'credentials', message: { key: 'sync.fault.missingCredentials' } }
+    for (const account of await allAccounts(db.sql)) {
+      const isLocked = lacksSecrets(serviceFor(services, account), await valuesOf(secrets, account))
+      if (isLocked) await db.write('sync', sql => changeAccount(sql, account.id, { fault }))
+    }
+  }
+
+  return { list: () => allAccounts(db.sql), get, values, problems, create, changesIdentity, update, set, remember, remove, missingCredentials, flagMissingCredentials }
 }

@@ -34,6 +34,7 @@ export function createFiles ({ db, settings, clock, sync, lookup }) {
     const { head, wasEmpty, tally } = await writeWithoutSync(sql => restore(sql, file, backup, { kinds, at: now(), step }))
     settings.merge(restoredSettings(settings.get(), head.settings, wasEmpty))
 
+    await sync.accounts.flagMissingCredentials()
     const accounts = await sync.accounts.missingCredentials()
     return {
       kind: 'backup',

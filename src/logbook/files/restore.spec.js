@@ -70,7 +70,9 @@ describe.each(['json', 'csv'])('a %s backup', format => {
 
     expect(backup).not.toContain('hunter2')
     expect(await importInto(fresh, backup)).toMatchObject({ credentialsNeeded: [{ name: 'Stand-in' }], lookupNeeded: true })
-    expect(await fresh.station.sync.accounts.update(old.account.id, { values: { token: 'hunter2' } })).toMatchObject({ autoSync: false })
+    expect(await fresh.station.sync.overview()).toMatchObject([{ fault: { type: 'credentials' } }])
+    const { autoSync, fault } = await fresh.station.sync.accounts.update(old.account.id, { values: { token: 'hunter2' } })
+    expect([autoSync, fault]).toEqual([false, undefined])
     expect(await fresh.station.sync.upload(old.account.id)).toMatchObject({ sent: 0 })
     expect(fresh.remote.calls).toEqual([])
   })
