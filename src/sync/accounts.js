@@ -118,5 +118,18 @@ export function createAccounts ({ db, clock, secrets, services, ledger, runs }) 
     }
   }
 
-  return { list: () => allAccounts(db.sql), get, values, problems, create, changesIdentity, update, set, remember, remove, missingCredentials, flagMissingCredentials }
+  return {
+    list: () => allAccounts(db.sql),
+    get,
+    values,
+    problems,
+    create,
+    changesIdentity,
+    update,
+    set,
+    remember,
+    remove,
+    missingCredentials,
+    flagMissingCredentials
+  }
 }
