@@ -29,6 +29,7 @@ export function createLedger ({ db, clock, build, secrets, services }) {
       account,
       service,
       check: check ?? (() => undefined),
+      breathe: clock.breathe,
       routeOf: createRouter(account, accounts, service),
       routing: routingOf(account, accounts),
       forwarders: forwardersTo(account, accounts).map(forwarder => ({ account: forwarder, service: serviceFor(services, forwarder) }))
