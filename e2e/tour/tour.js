@@ -5,6 +5,8 @@ import { openApp } from '../../src/store/openApp'
 
 // Longer than a dialog's fade, whose half-drawn text would be measured as faint.
 const SETTLE_MS = 300
+// A segment's label fades for as long as its page slides.
+const SEGMENTS_ARE_STILL = 'Array.from(document.querySelectorAll(\'[role=tab] [style*=opacity]\')).every(({ style }) => style.opacity % 1 === 0)'
 
 /** Leaves an empty log in `folder`, with the text size already chosen, since the first run has no way to Settings. */
 export async function prepareEmptyLog (folder, fontScale) {
@@ -28,6 +30,7 @@ export async function walk (preview, leg, visit) {
     if (text) await page.getByText(text).filter({ visible: true }).last().waitFor()
     await page.mouse.move(0, 0)
     await page.waitForTimeout(SETTLE_MS)
+    await page.waitForFunction(SEGMENTS_ARE_STILL)
     await visit(name)
   }
 
