@@ -19,7 +19,7 @@ const OWED = [...DUE, 'waiting', 'refused', 'deleting']
 /** `view` is `{ account, service, routeOf, check }`. */
 export function assess (view, qso, stored) {
   const link = withHashedAttempts(view, qso, stored ?? firstLink(view, qso))
-  return qso.deletedAt ? assessDeleted(view, qso, link) : assessLive(view, qso, { ...link, leftThere: undefined })
+  return qso.deletedAt ? assessDeleted(view, qso, link) : assessLive(view, qso, link)
 }
 
 export function firstLink ({ account, service }, qso) {
@@ -42,28 +42,30 @@ function assessDeleted (view, qso, link) {
 }
 
 function assessLive (view, qso, link) {
-  const status = liveStatus(view, qso, link)
-  const assessed = { ...link, ...status, unasked: OWED.includes(status.status) ? isUnasked(view, qso, link) || undefined : undefined }
-  if (doomedCopies(view, qso, assessed).length > 0) return { ...assessed, status: 'deleting' }
-  return assessed.status === 'pending' && assessed.unasked ? { ...assessed, status: 'backlog' } : assessed
+  // Copied once and then changed, since this runs for every contact and account after an import.
+  const assessed = Object.assign({}, link, liveStatus(view, qso, link))
+  assessed.leftThere = undefined
+  assessed.unasked = (OWED.includes(assessed.status) && isUnasked(view, qso, link)) || undefined
+  if (doomedCopies(view, qso, assessed).length > 0) assessed.status = 'deleting'
+  else if (assessed.status === 'pending' && assessed.unasked) assessed.status = 'backlog'
+  return assessed
 }
 
 function liveStatus ({ service, routeOf, check }, qso, link) {
   const hash = (link.sentHash || link.restingHash) && hashOf(service, qso)
-  if (hash && hash === link.sentHash && link.inFlight.length === 0) {
-    return { status: 'sent', message: link.message?.isNote ? link.message : undefined, restingHash: undefined, restsAs: undefined }
-  }
+  if (hash && hash === link.sentHash && link.inFlight.length === 0) return awake('sent', link.message?.isNote ? link.message : undefined)
 
   const route = routeOf(qso)
   if (route === ROUTE.forwarded) return { status: 'forwarded', message: undefined }
   if (route === ROUTE.none || route === ROUTE.sibling) return { status: 'idle', message: undefined }
   if (hash && hash === link.restingHash) return { status: link.restsAs, message: link.message }
 
-  const woken = { restingHash: undefined, restsAs: undefined }
   const reason = route === ROUTE.unserved ? unservedReason(qso) : check(outgoing(qso))
-  if (reason) return { ...woken, status: 'waiting', message: reason }
-  return link.status === 'error' ? { ...woken, status: 'error', message: link.message } : { ...woken, status: 'pending', message: undefined }
+  if (reason) return awake('waiting', reason)
+  return link.status === 'error' ? awake('error', link.message) : awake('pending')
 }
+
+const awake = (status, message) => ({ status, message, restingHash: undefined, restsAs: undefined })
 
 function unservedReason ({ myCall }) {
   return myCall ? { key: 'sync.waiting.noAccount', values: { call: myCall } } : { key: 'sync.waiting.noMyCall' }
