@@ -12,7 +12,7 @@ export function launchChromium () {
   return chromium.launch({ executablePath, args: QUIET_CHROMIUM })
 }
 
-export async function startCommand (args, command = 'preview/bin.mjs', env = {}) {
+async function startCommand (args, command = 'preview/bin.mjs', env = {}) {
   const child = spawn(process.execPath, [command, ...args], { env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'inherit'] })
   const exited = once(child, 'exit')
   const [output] = await Promise.race([once(child.stdout, 'data'), exited])

@@ -1,6 +1,6 @@
 // The local stand-in for the lookup service: it gives the same record for every call, and notes what it was asked.
 
-export const FIXED_RECORD = { name: 'Alex Example', qth: 'Sampletown', grid: 'FN42ab', country: 'United States' }
+const FIXED_RECORD = { name: 'Alex Example', qth: 'Sampletown', grid: 'FN42ab', country: 'United States' }
 
 /** Give it to the station as `lookupService`. */
 export function createFixedLookup () {

@@ -7,7 +7,7 @@ const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
 const codePointCount = text => text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0)
 
 /** Services differ in what a length counts and in what may follow a value, so both can be set. */
-export function adiFields (record, { lengthOf = codePointCount, separator = ' ' } = {}) {
+function adiFields (record, { lengthOf = codePointCount, separator = ' ' } = {}) {
   let text = ''
   for (const name in record) {
     const value = String(record[name] ?? '')

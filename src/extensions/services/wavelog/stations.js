@@ -5,7 +5,7 @@ import { accountFault } from '../../serviceFault'
 import { waiting } from '../shared/outcomes'
 
 /** The profile with the contact's own callsign that fits best: by grid, by park, by the operator's choice, then the active one. */
-export function stationFor (qso, stations, preferredId) {
+function stationFor (qso, stations, preferredId) {
   const myGrid = qso.myGrid?.toUpperCase() ?? ''
   const fitOf = ({ id, grid, park, active }) => [
     grid && myGrid && (grid.startsWith(myGrid) || myGrid.startsWith(grid)),
