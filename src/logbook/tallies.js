@@ -74,3 +74,7 @@ export function updateTally (db, table) {
     await sql(`UPDATE tally_marks SET seq = ${LAST_SEQ} WHERE tally = ? AND seq <> ${LAST_SEQ}`, [table])
   })
 }
+
+export async function updateTallies (db) {
+  for (const table of Object.keys(TALLIES)) await updateTally(db, table)
+}

@@ -8,8 +8,7 @@ import { groupedBy } from '../tools/lists'
 import { secondsApart } from '../tools/qsoKey'
 
 import { NEAR_SECONDS, nearContacts } from './nearby'
-import { baselineOf } from './remoteEdits'
-import { tied } from './ties'
+import { linkOfNewContact } from './ties'
 import { updateMatched } from './updateMatched'
 
 export function createMerger ({ view, clock, settings, tally }) {
@@ -81,8 +80,7 @@ export function createMerger ({ view, clock, settings, tally }) {
     await saveLinks(sql, account.seq, records.map((record, index) => {
       const qso = Object.assign(qsos[index], { seq: seqs[index] })
       matcherOf(record).take(qso.seq, qso)
-      const link = tied(service, BLANK_LINK, qso, record, {})
-      return { qso, link: { ...link, status: record.claim ? 'idle' : 'sent', baseline: service.abilities.bringsEdits ? baselineOf(record.qso, true) : undefined } }
+      return { qso, link: record.claim ? BLANK_LINK : linkOfNewContact(service, qso, record) }
     }))
     tally.added += qsos.length
     tally.held += qsos.filter(({ heldReason }) => heldReason).length

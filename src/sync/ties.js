@@ -6,10 +6,17 @@ import { keyOf, keysAgree, sameKey, secondsApart } from '../tools/qsoKey'
 
 import { firstVersionOf } from './marks'
 import { withFormer } from './outcomes'
+import { baselineOf } from './remoteEdits'
 import { ANOTHER_VERSION, hashOf } from './sentHash'
 
 export function copyOfRecord ({ qso, remoteId }) {
-  return { ...keyOf(qso), remoteId }
+  return Object.assign(keyOf(qso), { remoteId })
+}
+
+/** For a contact that was inserted from the operator's own record. */
+export function linkOfNewContact (service, qso, record) {
+  const baseline = service.abilities.bringsEdits ? baselineOf(record.qso, true) : undefined
+  return { status: 'sent', inFlight: [], former: [], seen: true, copy: copyOfRecord(record), sentHash: hashOf(service, firstVersionOf(qso)), baseline }
 }
 
 function canBe (copy, found) {

@@ -4,6 +4,7 @@
 import { Problem } from '../../tools/problem'
 import { eraseEntryState } from '../entryState'
 import { eraseSyncState } from '../syncBackup'
+import { updateTallies } from '../tallies'
 
 import { backUp } from './backUp'
 import { exportLog } from './exportLog'
@@ -21,6 +22,8 @@ export function createFiles ({ db, settings, clock, sync, lookup }) {
 
   async function write (work) {
     const result = await db.write('log', work).catch(explainFullDisk)
+    // Now, while the operator is waiting anyway, so that the map and the statistics open at once. Failing that, they do it themselves.
+    await updateTallies(db).catch(() => {})
     for (const topic of ['imports', 'sync', 'lookup']) db.changes.emit(topic)
     return result
   }

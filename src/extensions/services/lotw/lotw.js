@@ -22,7 +22,8 @@ export const lotw = {
   ],
   abilities: { edit: 'resend', remove: false, download: true, dropsDuplicates: true },
   downloadNeeds: ['login', 'password'],
-  batchSize: 250,
+  // A larger file takes Hermes more than 100 ms to compress.
+  batchSize: 150,
   manualFirst: true,
   confirmation: 'lotw',
   statusFields: { sent: 'LOTW_QSL_SENT', sentDate: 'LOTW_QSLSDATE' },
