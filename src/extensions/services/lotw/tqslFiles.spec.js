@@ -10,6 +10,7 @@ import { addInBulk } from '../../../mocks/syncedApp'
 import { qsoFromRecord, recordFromQso } from '../../../tools/adif/qsoRecord'
 import { readAdi } from '../../../tools/adif/readAdi'
 import { writeAdi } from '../../../tools/adif/writeAdi'
+import { chunked } from '../../../tools/lists'
 import { splitMode } from '../../../tools/modes'
 import { DAY } from '../../../tools/time'
 
@@ -95,7 +96,7 @@ function awkwardLog (seed) {
     { bandRx: '10m' }
   ]
   const until = Date.UTC(2026, 5, 1)
-  return sampleContacts({ count: lotw.batchSize, seed, until, spanMs: 3000 * DAY }).map((qso, index) => ({
+  return sampleContacts({ count: 2 * lotw.batchSize, seed, until, spanMs: 3000 * DAY }).map((qso, index) => ({
     ...qso,
     myGrid: pick(['EN34', 'EN34', 'DM79', 'FN42']),
     ...(modes[index] ?? oddities[index % oddities.length])
@@ -106,14 +107,15 @@ const itWithTqsl = hasTqsl ? it : it.skip
 const seed = Number(process.env.SEED ?? Date.now() % 100000)
 
 itWithTqsl(`uploads the very file that TQSL makes of a fresh log (SEED=${seed})`, async () => {
-  const qsos = awkwardLog(seed)
   const app = await openLotwApp()
-  await addInBulk(app, qsos, 'operator')
 
-  await app.syncTo()
+  for (const qsos of chunked(awkwardLog(seed), lotw.batchSize)) {
+    await addInBulk(app, qsos, 'operator')
+    await app.syncTo()
 
-  const { upfile } = await app.network.requests[0].form()
-  expect(textOf(Buffer.from(await upfile.arrayBuffer()))).toBe(textOf(await signWithTqsl(writeAdi(qsos.map(recordFromQso)))))
+    const { upfile } = await app.network.requests.at(-1).form()
+    expect(textOf(Buffer.from(await upfile.arrayBuffer()))).toBe(textOf(await signWithTqsl(writeAdi(qsos.map(recordFromQso)))))
+  }
   expect((await app.card()).counts).toMatchObject({ due: 0, sent: app.site.contacts.length })
   expect(app.site.contacts.length).toBeGreaterThan(200)
 })
