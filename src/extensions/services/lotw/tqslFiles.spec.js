@@ -103,7 +103,8 @@ function awkwardLog (seed) {
   }))
 }
 
-const itWithTqsl = hasTqsl ? it : it.skip
+// `npm test` must pass on a machine without TQSL. CI installs it, so there its absence is a failure.
+const itWithTqsl = hasTqsl || process.env.CI ? it : it.skip
 const seed = Number(process.env.SEED ?? Date.now() % 100000)
 
 itWithTqsl(`uploads the very file that TQSL makes of a fresh log (SEED=${seed})`, async () => {
