@@ -1,7 +1,7 @@
 // Links: for one contact and one account, what was sent and what is still to do. The spec calls this SyncState.
 
+import { keyOf, sameKey } from '../tools/contactKeys'
 import { KEY_FIELDS } from '../tools/qsoFields'
-import { keyOf, sameKey } from '../tools/qsoKey'
 
 import { insertRows, LIST } from './statements'
 

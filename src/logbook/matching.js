@@ -1,7 +1,7 @@
 // Pairs incoming contacts with stored ones, for imports, restores and downloads alike.
 
+import { keyOf, keysAgree } from '../tools/contactKeys'
 import { KEY_FIELDS } from '../tools/qsoFields'
-import { keyOf, keysAgree } from '../tools/qsoKey'
 
 import { lastSeq } from './qsoWrites'
 

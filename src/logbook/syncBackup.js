@@ -1,7 +1,7 @@
 // Accounts and links as a backup holds them, and what erasing the log and undoing an import need to know of them.
 
+import { keyOf } from '../tools/contactKeys'
 import { groupedBy } from '../tools/lists'
-import { keyOf } from '../tools/qsoKey'
 
 import { allAccounts, changeAccount, insertAccount, NOTHING_EXCHANGED } from './accountStore'
 import { BLANK_LINK, linksOfAccount, linksOfQsos, saveLinks } from './linkStore'

@@ -1,6 +1,6 @@
 // The spec's stand-in for a logging service: it stores uploads in memory, counts them, and returns a scripted download.
 
-import { keyOf } from '../tools/qsoKey'
+import { keyOf } from '../tools/contactKeys'
 
 /**
  * Returns the service, to be listed in a test's `services`. `service.remote` is what a test sees and steers:

@@ -5,14 +5,14 @@ import { persistReducer, persistStore } from 'redux-persist'
 
 import { openStation } from '../station'
 
-import { settingsChanged, settingsSlice } from './settings'
+import { settingsChanged, operatorSettings } from './settings'
 import { followChanges, stationApi } from './stationApi'
 
 export async function openApp ({ storage, ...device }) {
   const extraArgument = {}
   const store = configureStore({
     reducer: {
-      settings: persistReducer({ key: 'settings', version: 1, storage, timeout: 0 }, settingsSlice.reducer),
+      settings: persistReducer({ key: 'settings', version: 1, storage, timeout: 0 }, operatorSettings.reducer),
       [stationApi.reducerPath]: stationApi.reducer
     },
     middleware: defaults => defaults({ thunk: { extraArgument }, serializableCheck: false, immutableCheck: false }).concat(stationApi.middleware)

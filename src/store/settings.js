@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-export const settingsSlice = createSlice({
+export const operatorSettings = createSlice({
   name: 'settings',
   initialState: {
     welcomed: false,
@@ -28,4 +28,4 @@ export const settingsSlice = createSlice({
   }
 })
 
-export const { settingsChanged } = settingsSlice.actions
+export const { settingsChanged } = operatorSettings.actions

@@ -1,8 +1,8 @@
 // The one place that decides a link's status, from the contact as it is now and what the service is known to hold.
 
 import { BLANK_LINK } from '../logbook/linkStore'
+import { keyOf } from '../tools/contactKeys'
 import { outgoing } from '../tools/outgoing'
-import { keyOf } from '../tools/qsoKey'
 
 import { seededLink } from './marks'
 import { ROUTE } from './routing'

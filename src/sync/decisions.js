@@ -2,8 +2,8 @@
 
 import { changeAccount } from '../logbook/accountStore'
 import { qsosById } from '../logbook/qsoReads'
+import { keyOf } from '../tools/contactKeys'
 import { chunked } from '../tools/lists'
-import { keyOf } from '../tools/qsoKey'
 import { utcText } from '../tools/time'
 
 import { doomedCopies } from './assess'

@@ -3,8 +3,8 @@
 import { copiesOf, linksOfAccount, seqsWithRemoteIds } from '../logbook/linkStore'
 import { neighboursOf } from '../logbook/matching'
 import { qsosBySeq } from '../logbook/qsoReads'
+import { keyOf, keysAgree, secondsApart } from '../tools/contactKeys'
 import { distinct } from '../tools/lists'
-import { keyOf, keysAgree, secondsApart } from '../tools/qsoKey'
 
 import { identityAgrees, sameIdentity } from './serviceData'
 

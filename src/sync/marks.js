@@ -2,7 +2,7 @@
 
 import { BLANK_LINK } from '../logbook/linkStore'
 import { CONFIRMATION_CHANNELS, confirmationsOf } from '../tools/confirmations'
-import { keyOf } from '../tools/qsoKey'
+import { keyOf } from '../tools/contactKeys'
 import { adifDate } from '../tools/time'
 
 import { ANOTHER_VERSION, hashOf } from './sentHash'

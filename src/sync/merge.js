@@ -4,8 +4,8 @@ import { BLANK_LINK, copiesOf, linksOfAccount, saveLinks, seqsWithRemoteIds } fr
 import { createMatcher, UNSURE } from '../logbook/matching'
 import { qsosBySeq } from '../logbook/qsoReads'
 import { insertQsos } from '../logbook/qsoWrites'
+import { secondsApart } from '../tools/contactKeys'
 import { groupedBy } from '../tools/lists'
-import { secondsApart } from '../tools/qsoKey'
 
 import { NEAR_SECONDS, nearContacts } from './nearby'
 import { linkOfNewContact } from './ties'

@@ -1,6 +1,6 @@
 // What a service's answer about one contact does to its link.
 
-import { sameKey } from '../tools/qsoKey'
+import { sameKey } from '../tools/contactKeys'
 
 import { sameIdentity } from './serviceData'
 

@@ -1,6 +1,6 @@
 // Before a contact goes again: finding out what became of earlier tries, and which record an edit is meant for.
 
-import { keyOf } from '../tools/qsoKey'
+import { keyOf } from '../tools/contactKeys'
 
 import { changeLinks } from './ledger'
 import { findRemote, isHeldByAnother, sharersOf } from './lookUp'

@@ -1,8 +1,8 @@
 // Deleting remote records: those of deleted contacts, and the copies that an edit left behind.
 
 import { seqsWithStatus } from '../logbook/linkStore'
+import { keyOf, sameKey } from '../tools/contactKeys'
 import { stopIfCancelled } from '../tools/problem'
-import { keyOf, sameKey } from '../tools/qsoKey'
 
 import { doomedCopies } from './assess'
 import { changeLinks } from './ledger'

@@ -5,7 +5,7 @@ import { qsoPage, qsosById, qsosBySeq } from '../logbook/qsoReads'
 import { tombstoneFields, updateQsos, withSeqs } from '../logbook/qsoWrites'
 import { whereOf } from '../logbook/selections'
 import { gainedConfirmations } from '../tools/confirmations'
-import { keyOf } from '../tools/qsoKey'
+import { keyOf } from '../tools/contactKeys'
 
 import { changeLinks } from './ledger'
 import { nearContacts } from './nearby'

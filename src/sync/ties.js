@@ -2,7 +2,7 @@
 
 import { copiesOf } from '../logbook/linkStore'
 import { MATCH_SECONDS } from '../logbook/matching'
-import { keyOf, keysAgree, sameKey, secondsApart } from '../tools/qsoKey'
+import { keyOf, keysAgree, sameKey, secondsApart } from '../tools/contactKeys'
 
 import { firstVersionOf } from './marks'
 import { withFormer } from './outcomes'

@@ -2,8 +2,8 @@
 
 import { readOnlyAccess } from '../extensions/serviceFault'
 import { seqsWithStatus } from '../logbook/linkStore'
+import { keyOf } from '../tools/contactKeys'
 import { stopIfCancelled } from '../tools/problem'
-import { keyOf } from '../tools/qsoKey'
 
 import { DUE } from './assess'
 import { changeLinks, LINKS_PER_STEP } from './ledger'

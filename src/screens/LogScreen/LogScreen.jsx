@@ -7,9 +7,9 @@ import { useQsoCountQuery } from '../../store/log'
 import { Action } from '../../ui/Action'
 import { ScrollingPlacard } from '../../ui/Placard'
 import { HeldRow } from '../components/HeldRow'
-import { HomeScreen } from '../components/HomeScreen'
 import { pickingBar } from '../components/pickingBar'
 import { QsoList } from '../components/QsoList'
+import { TabScreen } from '../components/TabScreen'
 import { Tip } from '../components/Tip'
 import { usePicks } from '../components/usePicks'
 import { useQsoWindow } from '../components/useQsoWindow'
@@ -60,13 +60,13 @@ export function LogScreen ({ navigation }) {
     )
 
   return (
-    <HomeScreen title={t('common.screens.Log')} scrolls={false} {...pickingBar(picks, t)}>
+    <TabScreen title={t('common.screens.Log')} scrolls={false} {...pickingBar(picks, t)}>
       {total > 0 && <FilterBar filter={filter} />}
       <QsoList shown={shown} picks={picks} header={header} empty={empty} />
       {picks.picking && <PickedActions picks={picks} onExport={() => exporting.start(picks.selection)} />}
       {total > 0 && !picks.picking && <NewQsoButton onPress={addContact} />}
       {importing.dialogs}
       {exporting.dialogs}
-    </HomeScreen>
+    </TabScreen>
   )
 }

@@ -13,7 +13,7 @@ import { WHOLE_WORLD } from '../../tools/mercator'
 import { Chip } from '../../ui/Chip'
 import { MapView } from '../../ui/MapView/MapView'
 import { Note } from '../../ui/Note'
-import { HomeScreen } from '../components/HomeScreen'
+import { TabScreen } from '../components/TabScreen'
 import { Tip } from '../components/Tip'
 import { useFeeds } from '../components/useFeeds'
 import { useMinute } from '../components/useMinute'
@@ -54,7 +54,7 @@ export function MapScreen () {
   const remark = worked && remarkOn({ worked, homeGrid, squares, placing })
 
   return (
-    <HomeScreen title={t('common.screens.Map')} scrolls={false}>
+    <TabScreen title={t('common.screens.Map')} scrolls={false}>
       <View>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.layers}>
           {Object.entries(LAYER_ICONS).map(([layer, icon]) => (
@@ -84,7 +84,7 @@ export function MapScreen () {
         <Tip screen='Map' />
       </ScrollView>
       {place && <PlaceSummary place={place} onDismiss={() => setPlace(undefined)} />}
-    </HomeScreen>
+    </TabScreen>
   )
 }
 

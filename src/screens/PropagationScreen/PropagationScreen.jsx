@@ -2,8 +2,8 @@
 
 import { useTranslation } from 'react-i18next'
 
-import { HomeScreen } from '../components/HomeScreen'
 import { Segments } from '../components/Segments'
+import { TabScreen } from '../components/TabScreen'
 
 import { HeatmapSegment } from './components/HeatmapSegment'
 import { MufSegment } from './components/MufSegment'
@@ -16,8 +16,8 @@ const SEGMENTS = { Muf: withMyGrid(MufSegment), Solar: SolarSegment, Heatmap: wi
 export function PropagationScreen () {
   const { t } = useTranslation()
   return (
-    <HomeScreen title={t('common.screens.Propagation')} scrolls={false}>
+    <TabScreen title={t('common.screens.Propagation')} scrolls={false}>
       <Segments segments={SEGMENTS} labelOf={name => t(`explore.propagation.segments.${name}`)} />
-    </HomeScreen>
+    </TabScreen>
   )
 }

@@ -2,23 +2,23 @@
 
 import { useTranslation } from 'react-i18next'
 
-import { HomeScreen } from '../components/HomeScreen'
 import { Segments } from '../components/Segments'
+import { TabScreen } from '../components/TabScreen'
 
 import { Contests } from './components/Contests'
-import { SpotList } from './components/SpotList'
+import { SpottedStations } from './components/SpottedStations'
 
 const SEGMENTS = {
-  DxCluster: () => <SpotList feed='dxCluster' />,
-  Pota: () => <SpotList feed='pota' />,
+  DxCluster: () => <SpottedStations feed='dxCluster' />,
+  Pota: () => <SpottedStations feed='pota' />,
   Contests
 }
 
 export function SpotsScreen () {
   const { t } = useTranslation()
   return (
-    <HomeScreen title={t('common.screens.Spots')} scrolls={false}>
+    <TabScreen title={t('common.screens.Spots')} scrolls={false}>
       <Segments segments={SEGMENTS} labelOf={name => t(`explore.spots.segments.${name}`)} />
-    </HomeScreen>
+    </TabScreen>
   )
 }

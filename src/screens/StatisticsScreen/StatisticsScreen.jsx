@@ -14,8 +14,8 @@ import { Action, ActionRow } from '../../ui/Action'
 import { Chip } from '../../ui/Chip'
 import { Placard, QueryPlacard } from '../../ui/Placard'
 import { useImageSharing } from '../../ui/useImageSharing'
-import { HomeScreen } from '../components/HomeScreen'
 import { Poster } from '../components/Poster'
+import { TabScreen } from '../components/TabScreen'
 import { Tip } from '../components/Tip'
 import { useShownQuery } from '../components/useShownQuery'
 
@@ -32,7 +32,7 @@ export function StatisticsScreen () {
   const statistics = query.error ? undefined : query.data
 
   return (
-    <HomeScreen title={t('common.screens.Statistics')} padded>
+    <TabScreen title={t('common.screens.Statistics')} padded>
       {!statistics && <QueryPlacard query={query} />}
       {statistics?.years.length === 0 && (
         <Placard icon='chart-bar' title={t('explore.statistics.emptyTitle')} text={t('explore.statistics.empty')}>
@@ -40,7 +40,7 @@ export function StatisticsScreen () {
         </Placard>
       )}
       {statistics?.years.length > 0 && <Figures statistics={statistics} onChange={changes => setPeriod({ ...period, ...changes })} />}
-    </HomeScreen>
+    </TabScreen>
   )
 }
 

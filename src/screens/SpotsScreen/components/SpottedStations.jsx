@@ -18,7 +18,7 @@ import { FeedList, FeedRow } from './FeedList'
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator)
 
-export function SpotList ({ feed }) {
+export function SpottedStations ({ feed }) {
   const { t } = useTranslation()
   const feeds = useFeeds({ [feed]: '' })
   const now = useMinute()

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen'
 
 import { SyncStatusAction } from './SyncStatusAction'
 
-export function HomeScreen (props) {
+export function TabScreen (props) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const actions = (
